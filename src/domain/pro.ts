@@ -1,0 +1,16 @@
+import type { Entitlement } from './model';
+
+export const FREE_PROPERTY_LIMIT = 3;
+
+/** Everything that Pro unlocks. Every lock in the app names one of these. */
+export const PRO_FEATURES = ['unlimited', 'rights', 'roi', 'compare', 'share'] as const;
+
+export type ProFeature = (typeof PRO_FEATURES)[number];
+
+export function isUnlocked(entitlement: Entitlement, feature: ProFeature): boolean {
+  return entitlement.isPro || !PRO_FEATURES.includes(feature);
+}
+
+export function canAddProperty(entitlement: Entitlement, propertyCount: number): boolean {
+  return propertyCount < FREE_PROPERTY_LIMIT || isUnlocked(entitlement, 'unlimited');
+}
