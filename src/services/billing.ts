@@ -23,4 +23,6 @@ export type Billing = {
   restore(): Promise<StoreAnswer>;
   /** Shows the user nothing. */
   currentEntitlement(): Promise<StoreAnswer>;
+  /** For a store that announces approvals and refunds while the app is open. */
+  onChange?(listener: () => void): void;
 };

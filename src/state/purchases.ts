@@ -148,5 +148,6 @@ export function createPurchases(notebook: Notebook, billing: Billing): Purchases
     if (!store.getState().busy) stopWatching(null);
   }
 
+  billing.onChange?.(() => void check());
   return { store, loadPrice, buy, restore, check, clearNotice };
 }
