@@ -1,5 +1,7 @@
 import * as v from 'valibot';
 import type { Property } from '../domain/model';
+import { ENTITLEMENT_KEY, SETTINGS_KEY } from './keys';
+import { entitlementSchema, pageSchema, settingsSchema } from './schemas';
 
 export const FORMAT_VERSION = 1;
 
@@ -24,14 +26,20 @@ export function encodePage(properties: readonly Property[]): string {
   return encodeValue(properties).padEnd(MIN_PAGE_CHARS);
 }
 
-export function fitsOneValue(text: string): boolean {
-  return v.is(readableSize, text);
-}
-
 export function decodeValue<T>(text: string, schema: v.GenericSchema<T>): Decoded<T> {
   const stored = v.safeParse(v.pipe(v.string(), v.parseJson(), envelope), text);
   if (!stored.success) return { ok: false, reason: 'corrupt' };
   if (stored.output.format > FORMAT_VERSION) return { ok: false, reason: 'newer' };
   const { data } = stored.output;
   return v.is(schema, data) ? { ok: true, data } : { ok: false, reason: 'corrupt' };
+}
+
+function schemaUnder(key: string): v.GenericSchema {
+  if (key === SETTINGS_KEY) return settingsSchema;
+  return key === ENTITLEMENT_KEY ? entitlementSchema : pageSchema;
+}
+
+/** Whether the next launch could open this value. One bad field would cost its whole page. */
+export function canReadBack(key: string, text: string): boolean {
+  return v.is(readableSize, text) && decodeValue(text, schemaUnder(key)).ok;
 }

@@ -1,4 +1,4 @@
-import { encodeValue, fitsOneValue } from './format';
+import { canReadBack, encodeValue } from './format';
 import { FLUSH_KEY, type KeyValueStore } from './keys';
 
 export type WriteQueue = {
@@ -19,7 +19,7 @@ export function createWriteQueue(
 
   async function attempt(key: string, text: string): Promise<void> {
     try {
-      if (!fitsOneValue(text)) throw new RangeError(`${key} is too large to read back`);
+      if (!canReadBack(key, text)) throw new RangeError(`${key} could not be read back`);
       await storage.setItem(key, text);
       if (failed.has(key)) await storage.setItem(FLUSH_KEY, encodeValue(null));
       failed.delete(key);
