@@ -25,9 +25,12 @@ export type Loaded = {
   problems: LoadProblem[];
 };
 
-// A key that is listed yet reads as null has failed too: iOS answers so after an earlier error.
+/** Null when the read fails. A phone's own null for a listed key is a value cut to nothing. */
 function readListed(storage: KeyValueStore, key: string): Promise<string | null> {
-  return storage.getItem(key).catch(() => null);
+  return storage.getItem(key).then(
+    (text) => text ?? '',
+    () => null,
+  );
 }
 
 async function loadPages(
