@@ -10,8 +10,7 @@ export type Pricing = Pick<
 export type RoundPrice = {
   round: number;
   minBid: number;
-  /** The round whose sale notice this figure is, or steps down from. */
-  noticeRound: number | null;
+  source: 'notice' | 'calculated';
 };
 
 export type PriceStep = RoundPrice & {
@@ -39,7 +38,7 @@ export function priceAtRound(pricing: Pricing, round: number): RoundPrice {
     noticeRound = index;
   }
   const minBid = calculatedMinBid(start, pricing.dropRatePct, round - (noticeRound ?? 0));
-  return { round, minBid, noticeRound };
+  return { round, minBid, source: noticeRound === round ? 'notice' : 'calculated' };
 }
 
 export function currentMinBid(pricing: Pricing): number {

@@ -1,3 +1,4 @@
+import { MAX_RIGHTS } from './limits';
 import type { Property, Right } from './model';
 import { judgeRights } from './rights';
 
@@ -12,6 +13,10 @@ function withRights(property: Property, rights: Right[]): Property {
   const safetyOverride =
     property.safetyOverride && findingsOf(rights).every((finding) => reviewed.has(finding));
   return { ...property, rights, safetyOverride };
+}
+
+export function canAddRight(property: Property): boolean {
+  return property.rights.length < MAX_RIGHTS;
 }
 
 /** Adds the right or replaces its namesake. A new base takes the mark from the old one. */
