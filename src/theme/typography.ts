@@ -1,0 +1,38 @@
+// One family for each weight: with fontWeight, Android falls back to the system font.
+export const fonts = { regular: 'Pretendard-Regular', bold: 'Pretendard-Bold' } as const;
+
+export const typography = {
+  display: { fontFamily: fonts.bold, fontSize: 32, lineHeight: 38, letterSpacing: -0.8 },
+  title: { fontFamily: fonts.bold, fontSize: 22, lineHeight: 28, letterSpacing: -0.5 },
+  heading: { fontFamily: fonts.bold, fontSize: 18, lineHeight: 24, letterSpacing: -0.3 },
+  strong: { fontFamily: fonts.bold, fontSize: 16, lineHeight: 22 },
+  input: { fontFamily: fonts.regular, fontSize: 16, lineHeight: 22 },
+  bodyBold: { fontFamily: fonts.bold, fontSize: 15, lineHeight: 21 },
+  body: { fontFamily: fonts.regular, fontSize: 15, lineHeight: 21 },
+  label: { fontFamily: fonts.bold, fontSize: 13, lineHeight: 18 },
+  small: { fontFamily: fonts.regular, fontSize: 13, lineHeight: 18 },
+  tag: { fontFamily: fonts.bold, fontSize: 12, lineHeight: 16 },
+  caption: { fontFamily: fonts.regular, fontSize: 12, lineHeight: 16 },
+  capitals: {
+    fontFamily: fonts.bold,
+    fontSize: 11,
+    lineHeight: 14,
+    letterSpacing: 0.9,
+    textTransform: 'uppercase',
+  },
+} as const;
+
+export type TextVariant = keyof typeof typography;
+
+function glyphEms(glyph: string): number {
+  if (',. '.includes(glyph)) return 0.28;
+  if (glyph <= '9' || glyph === '−') return glyph === '%' ? 1 : 0.66;
+  return glyph <= 'z' ? 0.62 : 1;
+}
+
+/** About how wide a figure is in Pretendard Bold, known before layout so that nothing jumps. */
+export function textWidth(text: string, variant: TextVariant): number {
+  let ems = 0;
+  for (const glyph of text) ems += glyphEms(glyph);
+  return Math.ceil(ems * typography[variant].fontSize);
+}
