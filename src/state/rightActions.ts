@@ -1,7 +1,6 @@
-import { MAX_RIGHTS } from '../domain/limits';
 import type { Right } from '../domain/model';
 import { isUnlocked } from '../domain/pro';
-import { withRight, withoutRight } from '../domain/rightsEditing';
+import { canAddRight, withRight, withoutRight } from '../domain/rightsEditing';
 import type { Notebook } from './notebook';
 import { changeProperty } from './propertyActions';
 
@@ -9,7 +8,7 @@ export type RightFacts = Omit<Right, 'id' | 'propertyId'>;
 
 export function addRight(notebook: Notebook, propertyId: string, facts: RightFacts): void {
   changeProperty(notebook, propertyId, (property) =>
-    property.rights.length < MAX_RIGHTS
+    canAddRight(property)
       ? withRight(property, { ...facts, id: notebook.newId(), propertyId })
       : property,
   );

@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useCalculator, useDraft } from '../../context/CalculatorContext';
+import { useFrame } from '../../context/FrameContext';
+import { useWords } from '../../context/WordsContext';
+import { countUnpriced } from '../../domain/rights';
+import { coveringCosts, roiMarks } from '../../domain/scenario';
+import { layout, spacing } from '../../theme';
+import { Banner } from '../ui/Banner';
+import { Card } from '../ui/Card';
+import { IconRow } from '../ui/IconRow';
+import { DraftField } from './DraftField';
+import { LiveFigure } from './LiveFigure';
+
+function AssumedRightsNote(): ReactNode {
+  const { t } = useWords();
+  const { floors, draft } = useCalculator();
+  const uncovered = useDraft(({ figures }) => roiMarks(figures, floors).includes('recheck'));
+  if (uncovered) {
+    return (
+      <Banner
+        text={t('roi.uncovered')}
+        action={{
+          label: t('roi.cover'),
+          onPress: () => draft.set({ otherCosts: coveringCosts(floors.assumedTotal) }),
+        }}
+      />
+    );
+  }
+  return floors.assumedTotal > 0 && <Banner tone="action" text={t('roi.covered')} />;
+}
+
+export function CostsCard(): ReactNode {
+  const { t, money } = useWords();
+  const { property } = useCalculator();
+  const { card } = useFrame();
+  const unpriced = countUnpriced(property.rights);
+  return (
+    <Card>
+      <IconRow icon="receipt" title={t('roi.costs')} />
+      <View style={layout.pair}>
+        <View style={[layout.fill, layout.tightStack]}>
+          <DraftField field="acqTaxPct" />
+          <LiveFigure
+            variant="caption"
+            color="secondary"
+            room={(card - spacing.sm) / 2}
+            show={({ acqTax }) => money(acqTax)}
+            testID="result-acq-tax"
+          />
+        </View>
+        <DraftField field="cgtPct" hint={t('roi.cgtHint')} style={layout.fill} />
+      </View>
+      <DraftField field="otherCosts" />
+      <AssumedRightsNote />
+      {unpriced > 0 && <Banner text={t('rights.unpriced', { count: unpriced })} />}
+    </Card>
+  );
+}
