@@ -1,0 +1,4 @@
+import { registerRootComponent } from 'expo';
+import { Workbench } from './Workbench';
+
+registerRootComponent(Workbench);
