@@ -11,9 +11,12 @@ type Frame = {
   card: number;
   /** Too little height, at the system's text size, for a tall pinned header. */
   short: boolean;
+  /** Too little width, at the system's text size, for three things abreast. */
+  narrow: boolean;
 };
 
 const SHORT_HEIGHT = 700;
+const NARROW_COLUMN = 320;
 
 const [FrameContext, useFrame] = requiredContext<Frame>('The frame');
 
@@ -28,6 +31,7 @@ export function FrameProvider({ children }: PropsWithChildren): ReactNode {
       column,
       card: column - 2 * (spacing.lg + 1),
       short: height / fontScale < SHORT_HEIGHT,
+      narrow: column / fontScale < NARROW_COLUMN,
     };
   }, [width, height, fontScale]);
   return (

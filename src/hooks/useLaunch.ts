@@ -1,17 +1,10 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { useCallback, useEffect, useState } from 'react';
 import { openRuntime, type Runtime, type Services } from '../state/runtime';
-import { fonts } from '../theme';
+import { FONT_FILES } from '../theme/fontFiles';
 
 void SplashScreen.preventAutoHideAsync();
-
-const FONT_FILES = {
-  [fonts.regular]: require('../../assets/fonts/Pretendard-Regular.otf'),
-  [fonts.bold]: require('../../assets/fonts/Pretendard-Bold.otf'),
-  ...Ionicons.font,
-};
 
 type Launch = { runtime: Runtime | 'opening' | 'failed'; retry: () => void };
 

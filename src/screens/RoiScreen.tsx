@@ -37,19 +37,21 @@ export default withProperty(function RoiScreen({ property }: PropertyProps): Rea
   return (
     <CalculatorContext value={calculator}>
       <Screen
-        header={<RoiHeader>{pinned && <Results width={frame.column} />}</RoiHeader>}
+        header={
+          <RoiHeader>{pinned && <Results arrangement="tiles" width={frame.column} />}</RoiHeader>
+        }
         footer={<ScenarioActions baseline={baseline} />}
       >
         {pinned && (
           <View style={[layout.column, styles.advice]}>
-            <RateAdviceLine height={sizes.field} />
+            <RateAdviceLine height={sizes.field + 2} />
           </View>
         )}
         <ScrollBody style={pinned && styles.underAdvice}>
           {frame.short && (
             <>
               <DarkCard>
-                <Results width={frame.card} />
+                <Results arrangement="rows" width={frame.card} />
               </DarkCard>
               <RateAdviceLine height={sizes.field + spacing.lg} />
             </>
@@ -65,6 +67,6 @@ export default withProperty(function RoiScreen({ property }: PropertyProps): Rea
 });
 
 const styles = StyleSheet.create({
-  advice: { paddingVertical: spacing.xs },
+  advice: { paddingVertical: spacing.sm },
   underAdvice: { paddingTop: 0 },
 });

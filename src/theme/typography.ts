@@ -24,15 +24,21 @@ export const typography = {
 
 export type TextVariant = keyof typeof typography;
 
-function glyphEms(glyph: string): number {
-  if (',. '.includes(glyph)) return 0.28;
-  if (glyph <= '9' || glyph === '−') return glyph === '%' ? 1 : 0.66;
-  return glyph <= 'z' ? 0.62 : 1;
+// Advances in Pretendard Bold with tabular figures. Letters are averages.
+function boldEms(glyph: string): number {
+  if (',. '.includes(glyph)) return 0.283;
+  if (glyph === '%') return 0.96;
+  if (glyph <= '9' || glyph === '−') return 0.655;
+  if (glyph <= 'Z') return 0.78;
+  return glyph <= 'z' ? 0.57 : 0.92;
 }
 
-/** About how wide a figure is in Pretendard Bold, known before layout so that nothing jumps. */
+const REGULAR_TO_BOLD = 0.94;
+
+/** About how wide a figure is, known before layout so that nothing jumps. */
 export function textWidth(text: string, variant: TextVariant): number {
+  const { fontFamily, fontSize } = typography[variant];
   let ems = 0;
-  for (const glyph of text) ems += glyphEms(glyph);
-  return Math.ceil(ems * typography[variant].fontSize);
+  for (const glyph of text) ems += boldEms(glyph);
+  return Math.ceil(ems * fontSize * (fontFamily === fonts.bold ? 1 : REGULAR_TO_BOLD));
 }

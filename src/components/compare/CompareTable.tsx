@@ -43,7 +43,7 @@ export function CompareTable({ columns }: { columns: readonly Column[] }): React
             {columns.map(({ property }) => (
               <View key={property.id} accessible style={[layout.fill, styles.head]}>
                 <TypeTag type={property.type} />
-                <AppText variant="label" numberOfLines={2} style={layout.centeredText}>
+                <AppText variant="label" numberOfLines={3} style={layout.centeredText}>
                   {property.address}
                 </AppText>
                 <AppText
@@ -96,6 +96,6 @@ const styles = StyleSheet.create({
     paddingTop: spacing.xs,
     paddingBottom: spacing.sm,
   },
-  head: { alignItems: 'center', gap: spacing.xs, paddingVertical: spacing.xs },
+  head: { alignItems: 'center', gap: spacing.xs, padding: spacing.xs },
   label: { alignSelf: 'flex-start', paddingTop: spacing.sm, paddingLeft: spacing.xs },
 });

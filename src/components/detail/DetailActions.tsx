@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
+import { useFrame } from '../../context/FrameContext';
 import { useRuntime } from '../../context/RuntimeContext';
 import { useWords } from '../../context/WordsContext';
 import { RANGES } from '../../domain/limits';
@@ -19,6 +20,7 @@ export function DetailActions({ property }: { property: Property }): ReactNode {
   const words = useWords();
   const { t } = words;
   const navigation = useNavigation();
+  const { narrow } = useFrame();
   const { sharing } = useRuntime();
   const compare = useProFeature('compare');
   const share = useProFeature('share');
@@ -32,7 +34,7 @@ export function DetailActions({ property }: { property: Property }): ReactNode {
   return (
     <>
       <Button
-        icon="trending-down"
+        icon={narrow ? undefined : 'trending-down'}
         label={t('round.title')}
         onPress={() => setSheet(canFailAgain(property) ? 'round' : 'roundLimit')}
         style={layout.fill}

@@ -22,33 +22,28 @@ import { Tappable } from '../ui/Tappable';
 type LinkProps = {
   icon: IconName;
   label: string;
-  summary?: string;
+  summary: string;
   color?: ColorName;
   tags?: ReactNode;
-  /** A control of its own, which stands where the summary would. */
+  /** A control of its own, which takes the chevron's corner. */
   lock?: ReactNode;
   onPress: () => void;
   testID: string;
 };
 
-const THREE_ABREAST_WIDTH = 340;
+const LONGEST_LARGE_SUMMARY = 8;
 
-function SectionLink({
-  icon,
-  label,
-  summary = ' ',
-  color,
-  tags,
-  lock,
-  ...press
-}: LinkProps): ReactNode {
-  const abreast = useFrame().column >= THREE_ABREAST_WIDTH;
+function SectionLink({ icon, label, summary, color, tags, lock, ...press }: LinkProps): ReactNode {
+  const abreast = !useFrame().narrow;
   return (
     <Card style={[styles.card, abreast ? layout.fill : styles.wide]}>
       <Tappable style={[styles.link, !abreast && layout.looseRow]} {...press}>
         <IconTile icon={icon} size={32} />
         <View style={[layout.shrink, styles.words]}>
-          <AppText variant="heading" color={color}>
+          <AppText
+            variant={summary.length > LONGEST_LARGE_SUMMARY ? 'strong' : 'heading'}
+            color={color}
+          >
             {summary}
           </AppText>
           <AppText variant="caption" color="secondary">
@@ -56,11 +51,13 @@ function SectionLink({
           </AppText>
           {tags}
         </View>
-        <View style={styles.chevron}>
-          <Icon name="chevron-forward" size={16} color="secondary" />
-        </View>
+        {!lock && (
+          <View style={styles.chevron}>
+            <Icon name="chevron-forward" size={16} color="secondary" />
+          </View>
+        )}
       </Tappable>
-      {!!lock && <View style={abreast ? styles.lockBelow : styles.lockBeside}>{lock}</View>}
+      {!!lock && <View style={styles.lock}>{lock}</View>}
     </Card>
   );
 }
@@ -80,7 +77,8 @@ export function SectionLinks({ property }: { property: Property }): ReactNode {
         tags: <CautionTag judgement={judgement} />,
       }
     : {
-        label: t('detail.rightsCount', { count: property.rights.length }),
+        label: t('detail.rights'),
+        summary: t('detail.rightsCount', { count: property.rights.length }),
         lock: <LockedFlag onPress={rights.offer} />,
       };
 
@@ -119,6 +117,5 @@ const styles = StyleSheet.create({
   link: { flexGrow: 1, gap: spacing.sm, padding: spacing.md },
   words: { alignItems: 'flex-start', gap: 2 },
   chevron: { position: 'absolute', top: 20, right: spacing.md },
-  lockBelow: { position: 'absolute', top: 42, left: spacing.md, paddingVertical: 10 },
-  lockBeside: { position: 'absolute', top: 2, left: 56, paddingVertical: 10 },
+  lock: { position: 'absolute', top: 6, right: spacing.xs, paddingVertical: 10 },
 });

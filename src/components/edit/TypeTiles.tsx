@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useFrame } from '../../context/FrameContext';
 import { useWords } from '../../context/WordsContext';
 import { PROPERTY_TYPES, type PropertyType } from '../../domain/model';
 import { colors, layout, radius, spacing, tones } from '../../theme';
@@ -12,6 +13,7 @@ type Props = { value: PropertyType; onChange: (type: PropertyType) => void };
 
 export function TypeTiles({ value, onChange }: Props): ReactNode {
   const { t } = useWords();
+  const { narrow } = useFrame();
   return (
     <View role="radiogroup" aria-label={t('edit.type')} style={styles.tiles}>
       {PROPERTY_TYPES.map((type) => (
@@ -23,6 +25,7 @@ export function TypeTiles({ value, onChange }: Props): ReactNode {
           style={[
             layout.centered,
             styles.tile,
+            !narrow && layout.fill,
             type === value && [
               styles.chosen,
               { borderColor: colors[type], backgroundColor: colors[tones[type].ground] },
@@ -44,11 +47,11 @@ const styles = StyleSheet.create({
     minWidth: '20%',
     minHeight: 60,
     gap: 2,
-    padding: spacing.xs,
+    padding: 2,
     borderRadius: radius.field,
     borderWidth: 1,
     borderColor: colors.line,
     backgroundColor: colors.field,
   },
-  chosen: { borderWidth: 2, padding: spacing.xs - 1 },
+  chosen: { borderWidth: 2, padding: 1 },
 });

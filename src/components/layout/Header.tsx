@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useFrame } from '../../context/FrameContext';
 import { useWords } from '../../context/WordsContext';
 import { layout } from '../../theme';
 import { AppText } from '../ui/AppText';
@@ -29,13 +30,14 @@ export function LeaveButton({ leave = 'back' }: Pick<Props, 'leave'>): ReactNode
 }
 
 export function Header({ title, subtitle, leave, actions, children }: Props): ReactNode {
+  const crowded = useFrame().narrow && !!actions;
   return (
     <HeaderPanel>
       <View style={layout.looseRow}>
         <LeaveButton leave={leave} />
         <View style={layout.fill}>
           <AppText
-            variant="heading"
+            variant={crowded ? 'bodyBold' : 'heading'}
             color="onDark"
             role="heading"
             aria-level={1}

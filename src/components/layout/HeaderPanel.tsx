@@ -7,7 +7,7 @@ import { colors, gradients, layout, radius, spacing } from '../../theme';
 export function HeaderPanel({ children }: { children: ReactNode }): ReactNode {
   const { top } = useSafeAreaInsets();
   return (
-    <LinearGradient {...gradients.header} style={[styles.panel, { paddingTop: top + spacing.md }]}>
+    <LinearGradient {...gradients.header} style={[styles.panel, { paddingTop: top + spacing.lg }]}>
       <View style={[layout.column, layout.stack]}>{children}</View>
     </LinearGradient>
   );

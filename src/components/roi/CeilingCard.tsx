@@ -10,7 +10,7 @@ import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { IconRow } from '../ui/IconRow';
 import { CeilingNotes } from './CeilingNotes';
-import { DraftError, DraftField } from './DraftField';
+import { DraftNote, DraftField } from './DraftField';
 import { LiveFigure } from './LiveFigure';
 import { RoiChart } from './RoiChart';
 import { Trailing } from './Trailing';
@@ -51,7 +51,7 @@ export function CeilingCard(): ReactNode {
       <IconRow icon="flag" title={t('ceiling.title')} note={t('ceiling.note')}>
         <DraftField field="targetRoiPct" look="figure" style={styles.target} />
       </IconRow>
-      <DraftError field="targetRoiPct" />
+      <DraftNote field="targetRoiPct" />
       {unlocked ? <Ceiling /> : <LockedPanel label={t('ceiling.locked')} onPress={offer} />}
     </Card>
   );

@@ -41,6 +41,13 @@ export function DraftField({ field, ...rest }: Props): ReactNode {
   );
 }
 
-export function DraftError({ field }: Pick<Props, 'field'>): ReactNode {
-  return <FieldNote error={useDraft(({ typed }) => typed[field]?.error)} />;
+/** A figure field's error, or a typed amount read back in words. */
+export function DraftNote({ field }: Pick<Props, 'field'>): ReactNode {
+  const { inWords } = useWords();
+  const error = useDraft(({ typed }) => typed[field]?.error);
+  const isAmount = FIELD_UNITS[field] === 'amount';
+  const hint = useDraft(({ typed, figures }) =>
+    isAmount && typed[field] ? inWords(figures[field]) : undefined,
+  );
+  return <FieldNote error={error} hint={hint} />;
 }

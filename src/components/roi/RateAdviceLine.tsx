@@ -58,6 +58,13 @@ export function RateAdviceLine({ height }: { height: number }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', paddingLeft: spacing.md, borderRadius: radius.field },
-  advising: { backgroundColor: colors.reviewWash },
+  line: {
+    flexDirection: 'row',
+    paddingLeft: spacing.md,
+    borderRadius: radius.field,
+    borderWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.field,
+  },
+  advising: { borderColor: colors.gold, backgroundColor: colors.reviewWash },
 });

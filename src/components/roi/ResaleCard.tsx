@@ -7,7 +7,7 @@ import { useProFeature } from '../../hooks/useProFeature';
 import { layout } from '../../theme';
 import { LockedPanel } from '../pro/LockedPanel';
 import { AppText } from '../ui/AppText';
-import { Card } from '../ui/Card';
+import { Card, Divider } from '../ui/Card';
 import { Dot } from '../ui/Dot';
 import { IconRow } from '../ui/IconRow';
 import { LiveFigure } from './LiveFigure';
@@ -43,7 +43,7 @@ function ProfitRow(): ReactNode {
 }
 
 export function ResaleCard(): ReactNode {
-  const { t } = useWords();
+  const { t, money } = useWords();
   const { unlocked, offer } = useProFeature('roi');
   return (
     <Card>
@@ -55,6 +55,16 @@ export function ResaleCard(): ReactNode {
             <PartRow key={part} part={part} />
           ))}
           <ProfitRow />
+          <Divider />
+          <View accessible style={layout.spread}>
+            <AppText variant="bodyBold">{t('resale.breakEven')}</AppText>
+            <LiveFigure
+              variant="bodyBold"
+              show={({ breakEven }) => money(breakEven)}
+              style={layout.atEnd}
+              testID="break-even"
+            />
+          </View>
         </>
       ) : (
         <LockedPanel label={t('resale.locked')} onPress={offer} />

@@ -10,63 +10,63 @@ import { Icon } from '../ui/Icon';
 import { Tappable } from '../ui/Tappable';
 import { LiveFigure } from './LiveFigure';
 
-type ResultProps = {
-  name: 'equity' | 'gross' | 'cgt' | 'net' | 'annualized';
-  width: number;
-  locked?: boolean;
-};
+type Props = { width: number; arrangement: 'tiles' | 'rows' };
+type ResultName = 'equity' | 'gross' | 'cgt' | 'net' | 'annualized';
 
-const ANNUALIZED_WIDTH = 78;
-
-function Result({ name, width, locked }: ResultProps): ReactNode {
-  const { t, money, annualized } = useWords();
-  const format = name === 'annualized' ? annualized : money;
-  return (
-    <View accessible={!locked} style={{ width }}>
-      <View style={styles.name}>
-        <AppText variant="caption" color="onDarkSecondary" style={layout.shrink}>
-          {t(`roi.result.${name}`)}
-        </AppText>
-        {locked && <Icon name="lock-closed" size={11} color="gold" />}
-      </View>
-      {locked ? (
-        <Smudge width={Math.min(96, width * 0.8)} color="onDark" />
-      ) : (
-        <LiveFigure
-          variant="bodyBold"
-          color="onDark"
-          lossColor="lossOnDark"
-          room={width}
-          show={(outcome) => format(outcome[name])}
-          testID={`result-${name}`}
-        />
-      )}
-    </View>
-  );
-}
+const ANNUALIZED_WIDTH = 82;
+const FIGURE_SHARE_OF_ROW = 0.6;
 
 /** Every width is fixed, so no figure can change this block's height under a finger. */
-export function Results({ width }: { width: number }): ReactNode {
-  const { t } = useWords();
+export function Results({ width, arrangement }: Props): ReactNode {
+  const { t, money, annualized } = useWords();
   const { unlocked, offer } = useProFeature('roi');
+  const inRows = arrangement === 'rows';
   const half = (width - spacing.sm) / 2 - TILE_INSET;
   const third = (width - TILE_INSET - ANNUALIZED_WIDTH) / 2 - spacing.sm;
+  const Tile = inRows ? View : GlassTile;
+  const abreast = inRows ? layout.tightStack : layout.pair;
+
+  function result(name: ResultName, tileWidth: number, locked = false): ReactNode {
+    const format = name === 'annualized' ? annualized : money;
+    const room = inRows ? width * FIGURE_SHARE_OF_ROW : tileWidth;
+    return (
+      <View accessible={!locked} style={inRows ? layout.row : { width: room }}>
+        <View style={[styles.name, inRows && layout.fill]}>
+          <AppText variant="caption" color="onDarkSecondary" style={layout.shrink}>
+            {t(`roi.result.${name}`)}
+          </AppText>
+          {locked && <Icon name="lock-closed" size={11} color="gold" />}
+        </View>
+        <View style={[{ width: room }, inRows && styles.atEnd]}>
+          {locked ? (
+            <Smudge width={Math.min(96, tileWidth * 0.8)} color="onDark" />
+          ) : (
+            <LiveFigure
+              variant="bodyBold"
+              color="onDark"
+              lossColor="lossOnDark"
+              room={room}
+              show={(outcome) => format(outcome[name])}
+              testID={`result-${name}`}
+            />
+          )}
+        </View>
+      </View>
+    );
+  }
+
   const afterTax = (
-    <GlassTile style={layout.pair}>
-      <Result name="cgt" width={third} locked={!unlocked} />
-      <Result name="net" width={third} locked={!unlocked} />
-      <Result name="annualized" width={ANNUALIZED_WIDTH} locked={!unlocked} />
-    </GlassTile>
+    <Tile style={abreast}>
+      {result('cgt', third, !unlocked)}
+      {result('net', third, !unlocked)}
+      {result('annualized', ANNUALIZED_WIDTH, !unlocked)}
+    </Tile>
   );
   return (
-    <View style={styles.results}>
-      <View style={layout.pair}>
-        <GlassTile>
-          <Result name="equity" width={half} />
-        </GlassTile>
-        <GlassTile>
-          <Result name="gross" width={half} />
-        </GlassTile>
+    <View style={inRows ? layout.tightStack : styles.tiles}>
+      <View style={abreast}>
+        <Tile>{result('equity', half)}</Tile>
+        <Tile>{result('gross', half)}</Tile>
       </View>
       {unlocked ? (
         afterTax
@@ -83,6 +83,7 @@ export function Results({ width }: { width: number }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  results: { gap: spacing.sm },
+  tiles: { gap: spacing.sm },
   name: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  atEnd: { alignItems: 'flex-end' },
 });

@@ -4,6 +4,7 @@ import { useCalculator, useDraft } from '../../context/CalculatorContext';
 import { useFrame } from '../../context/FrameContext';
 import { useWords } from '../../context/WordsContext';
 import { roiMarks } from '../../domain/scenario';
+import { spacing } from '../../theme';
 import { Header } from '../layout/Header';
 import { AppText } from '../ui/AppText';
 import { LiveFigure } from './LiveFigure';
@@ -61,7 +62,7 @@ export function RoiHeader({ children }: { children: ReactNode }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  result: { paddingTop: 10 },
-  label: { position: 'absolute', top: -7, right: 0, textAlign: 'right', maxWidth: 480 },
+  result: { paddingTop: spacing.md },
+  label: { position: 'absolute', top: -10, right: 0, textAlign: 'right', maxWidth: 480 },
   value: { textAlign: 'right' },
 });

@@ -8,13 +8,14 @@ import { FIELD_UNITS } from '../../forms/scenarioDraft';
 import { layout, spacing, textWidth } from '../../theme';
 import { AppText } from '../ui/AppText';
 import { StopSlider } from '../ui/StopSlider';
-import { DraftError, DraftField } from './DraftField';
+import { DraftNote, DraftField } from './DraftField';
 import { LiveFigure, type Show } from './LiveFigure';
 
 type Props = { field: SliderField; stops: readonly number[]; explain: Show };
 
 const FIELD_WIDTH = 150;
-const LEAST_EXPLANATION_WIDTH = 140;
+const LEAST_EXPLANATION_WIDTH = 120;
+const LEAST_LABEL_WIDTH = 80;
 
 function DraftSlider({ field, stops }: Omit<Props, 'explain'>): ReactNode {
   const { t, money } = useWords();
@@ -43,7 +44,7 @@ export function SliderRow({ field, stops, explain }: Props): ReactNode {
   const { card } = useFrame();
   const widestField = Math.max(
     FIELD_WIDTH,
-    textWidth(money(property.appraisedValue * 2), 'strong') + 2 * spacing.lg,
+    textWidth(money(property.appraisedValue * 2), 'strong') + 2 * (spacing.md + 2),
   );
   const beside = card - widestField - spacing.sm;
   const roomy = beside >= LEAST_EXPLANATION_WIDTH;
@@ -52,21 +53,25 @@ export function SliderRow({ field, stops, explain }: Props): ReactNode {
   );
   return (
     <View>
-      <View style={layout.row}>
-        <View style={layout.fill}>
+      <View style={layout.wrap}>
+        <View style={styles.label}>
           <AppText variant="bodyBold" numberOfLines={2}>
             {t(`roi.field.${field}`)}
           </AppText>
           {roomy && explanation}
         </View>
-        <DraftField field={field} look="figure" style={styles.field} />
+        <DraftField
+          field={field}
+          look="figure"
+          style={{ minWidth: FIELD_UNITS[field] === 'amount' || roomy ? widestField : FIELD_WIDTH }}
+        />
       </View>
       {!roomy && explanation}
       <DraftSlider field={field} stops={stops} />
       {/* Below the slider, which must stay put when a drag clears the error. */}
-      <DraftError field={field} />
+      <DraftNote field={field} />
     </View>
   );
 }
 
-const styles = StyleSheet.create({ field: { minWidth: FIELD_WIDTH, maxWidth: '80%' } });
+const styles = StyleSheet.create({ label: { flexGrow: 1, flexBasis: LEAST_LABEL_WIDTH } });

@@ -101,7 +101,7 @@ export const app = {
     pro: 'Bidstep Pro',
     proSince: 'Yours for life, since {{date}}',
     free: 'Free plan',
-    freeUse: '{{used}} of {{limit}} properties used',
+    freeUse: 'Up to {{limit}} properties. You have {{used}}.',
     defaults: 'Defaults',
     defaultsNote: 'Used for new properties and scenarios. Saved ones keep their rates.',
     display: 'Display',

@@ -50,7 +50,7 @@ export const calculator = {
     title: 'Bid ceiling',
     note: 'The most to bid for this ROI',
     use: 'Use as bid',
-    locked: 'Unlock the ceiling, break-even and ROI curve',
+    locked: 'Unlock your bid ceiling and the ROI curve',
     none: 'No bid makes this target. Lower it, or check the resale price and costs.',
     laterRound: 'This is under today’s minimum. Round {{round}} would reach it, at {{amount}}.',
     noRound: 'This is under today’s minimum, and no later round would reach it.',
@@ -63,7 +63,7 @@ export const calculator = {
   },
   resale: {
     title: 'Where the resale price goes',
-    locked: 'Unlock the full breakdown',
+    locked: 'Unlock the breakdown and break-even price',
     bid: 'Winning bid',
     acqTax: 'Acquisition tax',
     upkeep: 'Repair and other costs',
@@ -71,6 +71,7 @@ export const calculator = {
     cgt: 'Capital-gains tax',
     profit: 'Net profit',
     loss: 'Net loss',
+    breakEven: 'Break-even resale',
     allCosts: 'All costs',
   },
   rates: {

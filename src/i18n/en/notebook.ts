@@ -84,7 +84,7 @@ export const notebook = {
   detail: {
     rights: 'Rights',
     rightsUserMarked: 'Rights · user-marked',
-    rightsCount: 'Rights · {{count}}',
+    rightsCount: '{{count}} listed',
     checklist: 'Checklist',
     calculate: 'Calculate',
     delete: 'Delete property',

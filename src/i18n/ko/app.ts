@@ -105,7 +105,7 @@ export const app: Korean<typeof english> = {
     pro: 'Bidstep Pro',
     proSince: '{{date}}부터 평생 이용',
     free: '무료 이용 중',
-    freeUse: '물건 {{limit}}건 중 {{used}}건 사용',
+    freeUse: '물건 {{limit}}건까지 · 현재 {{used}}건',
     defaults: '기본값',
     defaultsNote: '새 물건과 새 시나리오에만 적용됩니다. 저장된 값은 바뀌지 않습니다.',
     display: '표시',

@@ -50,7 +50,7 @@ export const calculator: Korean<typeof english> = {
     title: '입찰 상한가',
     note: '이 수익률을 내는 최고가',
     use: '낙찰가로 적용',
-    locked: '상한가, 손익분기, 수익률 곡선 보기',
+    locked: '입찰 상한가와 수익률 곡선 보기',
     none: '목표를 맞추는 입찰가가 없습니다. 목표를 낮추거나 매도가와 비용을 확인하세요.',
     laterRound:
       '현재 최저매각가격보다 낮습니다. 유찰 {{round}}회({{amount}})부터 입찰할 수 있습니다.',
@@ -63,8 +63,8 @@ export const calculator: Korean<typeof english> = {
     minimum: '최저 {{amount}}',
   },
   resale: {
-    title: '매도가는 어디에 쓰이나',
-    locked: '비용 구성 전체 보기',
+    title: '매도가 구성',
+    locked: '비용 구성과 손익분기 매도가 보기',
     bid: '낙찰가',
     acqTax: '취득세',
     upkeep: '수리비와 기타 비용',
@@ -72,6 +72,7 @@ export const calculator: Korean<typeof english> = {
     cgt: '양도소득세',
     profit: '세후 순이익',
     loss: '순손실',
+    breakEven: '손익분기 매도가',
     allCosts: '총비용',
   },
   rates: {

@@ -81,7 +81,7 @@ export const notebook: Korean<typeof english> = {
   detail: {
     rights: '권리분석',
     rightsUserMarked: '권리 · 직접 표시',
-    rightsCount: '권리 {{count}}건',
+    rightsCount: '{{count}}건',
     checklist: '체크리스트',
     calculate: '계산하기',
     delete: '물건 삭제',
