@@ -43,8 +43,9 @@ export function createFormats(t: Translate, language: Language, currencyLabel: s
       const beyond = roundPermille(fraction) > roundPermille(most);
       return beyond ? t('roi.over', { percent: percentText(most) }) : percentText(fraction);
     };
+  const patterns = t('dateStyle', { returnObjects: true });
   const styled = (date: moment.Moment, style: DateStyle): string =>
-    date.locale(language).format(t(`dateStyle.${style}`));
+    date.locale(language).format(patterns[style]);
   return {
     money: (amount) => (amount == null ? DASH : moneyText(amount, currencyLabel)),
     inWords: language === 'ko' ? koreanWords : englishWords,

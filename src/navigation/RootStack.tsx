@@ -1,18 +1,9 @@
+/* eslint-disable @typescript-eslint/no-require-imports -- a screen loads when first opened, not at launch */
 import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useRuntime } from '../context/RuntimeContext';
-import CalendarScreen from '../screens/CalendarScreen';
-import ChecklistScreen from '../screens/ChecklistScreen';
-import CompareScreen from '../screens/CompareScreen';
-import DetailScreen from '../screens/DetailScreen';
-import EditScreen from '../screens/EditScreen';
 import ListScreen from '../screens/ListScreen';
-import NewPropertyScreen from '../screens/NewPropertyScreen';
-import ProScreen from '../screens/ProScreen';
-import RightsScreen from '../screens/RightsScreen';
-import RoiScreen from '../screens/RoiScreen';
-import SettingsScreen from '../screens/SettingsScreen';
 import { routePaths, type Routes } from './routes';
 
 const Stack = createNativeStackNavigator<Routes>();
@@ -39,21 +30,42 @@ export function RootStack(): ReactNode {
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="List" component={ListScreen} />
-        <Stack.Screen name="NewProperty" component={NewPropertyScreen} />
-        <Stack.Screen name="Detail" component={DetailScreen} />
-        <Stack.Screen name="Edit" component={EditScreen} />
+        <Stack.Screen
+          name="NewProperty"
+          getComponent={() => require('../screens/NewPropertyScreen').default}
+        />
+        <Stack.Screen
+          name="Detail"
+          getComponent={() => require('../screens/DetailScreen').default}
+        />
+        <Stack.Screen name="Edit" getComponent={() => require('../screens/EditScreen').default} />
         {/* iOS 26 would take a slider's drag for a swipe back. */}
         <Stack.Screen
           name="Roi"
-          component={RoiScreen}
+          getComponent={() => require('../screens/RoiScreen').default}
           options={{ fullScreenGestureEnabled: false }}
         />
-        <Stack.Screen name="Rights" component={RightsScreen} />
-        <Stack.Screen name="Checklist" component={ChecklistScreen} />
-        <Stack.Screen name="Compare" component={CompareScreen} />
-        <Stack.Screen name="Calendar" component={CalendarScreen} />
-        <Stack.Screen name="Settings" component={SettingsScreen} />
-        <Stack.Screen name="Pro" component={ProScreen} />
+        <Stack.Screen
+          name="Rights"
+          getComponent={() => require('../screens/RightsScreen').default}
+        />
+        <Stack.Screen
+          name="Checklist"
+          getComponent={() => require('../screens/ChecklistScreen').default}
+        />
+        <Stack.Screen
+          name="Compare"
+          getComponent={() => require('../screens/CompareScreen').default}
+        />
+        <Stack.Screen
+          name="Calendar"
+          getComponent={() => require('../screens/CalendarScreen').default}
+        />
+        <Stack.Screen
+          name="Settings"
+          getComponent={() => require('../screens/SettingsScreen').default}
+        />
+        <Stack.Screen name="Pro" getComponent={() => require('../screens/ProScreen').default} />
       </Stack.Navigator>
     </NavigationContainer>
   );

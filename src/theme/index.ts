@@ -1,5 +1,5 @@
 export { colors, gradients, shadows, tones, type ColorName, type Tone } from './colors';
 export { layout } from './layout';
 export { radius, sizes, spacing } from './spacing';
-export { fonts, textWidth, typography, type TextVariant } from './typography';
+export { fittingSize, textWidth, typography, type TextVariant } from './typography';
 export { motion } from './motion';

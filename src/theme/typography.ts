@@ -42,3 +42,13 @@ export function textWidth(text: string, variant: TextVariant): number {
   for (const glyph of text) ems += boldEms(glyph);
   return Math.ceil(ems * fontSize * (fontFamily === fonts.bold ? 1 : REGULAR_TO_BOLD));
 }
+
+/** The smaller size that a figure needs to fit its room, if it needs one. */
+export function fittingSize(
+  text: string,
+  variant: TextVariant,
+  room = Infinity,
+): number | undefined {
+  const scale = room / textWidth(text, variant);
+  return scale < 1 ? Math.floor(typography[variant].fontSize * scale * 2) / 2 : undefined;
+}

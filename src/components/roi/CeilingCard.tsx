@@ -32,7 +32,8 @@ function Ceiling(): ReactNode {
         <LiveFigure
           variant="title"
           room={card}
-          show={({ ceiling }) => money(ceiling)}
+          pick={({ ceiling }) => ceiling}
+          format={money}
           testID="bid-ceiling"
         />
         <Button variant="pill" label={t('ceiling.use')} disabled={!exists} onPress={bidIt} />

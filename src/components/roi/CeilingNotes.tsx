@@ -18,7 +18,8 @@ export function CeilingNotes(): ReactNode {
       : t('ceiling.noRound');
   }
 
-  const shortfall = useDraft(({ outcome }) => outcome && reach(outcome.ceiling));
+  const found = useDraft(({ outcome }) => outcome?.ceiling);
+  const shortfall = found !== undefined && reach(found);
   const pct = useDraft(
     ({ outcome }) =>
       outcome?.ceiling && higherBracketPct(property.type, outcome.figures, outcome.ceiling),

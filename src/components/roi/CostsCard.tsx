@@ -45,7 +45,8 @@ export function CostsCard(): ReactNode {
             variant="caption"
             color="secondary"
             room={(card - spacing.sm) / 2}
-            show={({ acqTax }) => money(acqTax)}
+            pick={({ acqTax }) => acqTax}
+            format={money}
             testID="result-acq-tax"
           />
         </View>

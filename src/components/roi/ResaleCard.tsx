@@ -25,7 +25,8 @@ function PartRow({ part, loss }: { part: ResalePart; loss?: boolean }): ReactNod
         variant={isProfit ? 'bodyBold' : 'body'}
         color={isProfit ? 'action' : 'text'}
         lossColor="danger"
-        show={({ parts }) => money(parts[part])}
+        pick={({ parts }) => parts[part]}
+        format={money}
         style={layout.atEnd}
         testID="resale-part"
       />
@@ -60,7 +61,8 @@ export function ResaleCard(): ReactNode {
             <AppText variant="bodyBold">{t('resale.breakEven')}</AppText>
             <LiveFigure
               variant="bodyBold"
-              show={({ breakEven }) => money(breakEven)}
+              pick={({ breakEven }) => breakEven}
+              format={money}
               style={layout.atEnd}
               testID="break-even"
             />

@@ -46,7 +46,8 @@ export function Results({ width, arrangement }: Props): ReactNode {
               color="onDark"
               lossColor="lossOnDark"
               room={room}
-              show={(outcome) => format(outcome[name])}
+              pick={(outcome) => outcome[name]}
+              format={format}
               testID={`result-${name}`}
             />
           )}

@@ -49,7 +49,8 @@ export function RoiHeader({ children }: { children: ReactNode }): ReactNode {
             color="gold"
             lossColor="lossOnDark"
             room={width}
-            show={(outcome) => roi(outcome.roi)}
+            pick={(outcome) => outcome.roi}
+            format={roi}
             style={styles.value}
             testID="roi"
           />

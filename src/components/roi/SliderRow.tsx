@@ -9,9 +9,9 @@ import { layout, spacing, textWidth } from '../../theme';
 import { AppText } from '../ui/AppText';
 import { StopSlider } from '../ui/StopSlider';
 import { DraftNote, DraftField } from './DraftField';
-import { LiveFigure, type Show } from './LiveFigure';
+import { LiveFigure, type Readout } from './LiveFigure';
 
-type Props = { field: SliderField; stops: readonly number[]; explain: Show };
+type Props = { field: SliderField; stops: readonly number[]; explain: Readout };
 
 const FIELD_WIDTH = 150;
 const LEAST_EXPLANATION_WIDTH = 120;
@@ -49,7 +49,7 @@ export function SliderRow({ field, stops, explain }: Props): ReactNode {
   const beside = card - widestField - spacing.sm;
   const roomy = beside >= LEAST_EXPLANATION_WIDTH;
   const explanation = (
-    <LiveFigure variant="caption" color="secondary" room={roomy ? beside : card} show={explain} />
+    <LiveFigure variant="caption" color="secondary" room={roomy ? beside : card} {...explain} />
   );
   return (
     <View>

@@ -6,7 +6,7 @@ import { SLIDER_FIELDS, sliderStops, type SliderField } from '../../domain/slide
 import { useProFeature } from '../../hooks/useProFeature';
 import { spacing } from '../../theme';
 import { Card } from '../ui/Card';
-import type { Show } from './LiveFigure';
+import type { Readout } from './LiveFigure';
 import { SliderRow } from './SliderRow';
 
 export function SlidersCard(): ReactNode {
@@ -29,20 +29,27 @@ export function SlidersCard(): ReactNode {
       .join(' ');
   }
 
-  const explanations: Record<SliderField, Show> = {
-    winningBid: ({ figures }) => ofAppraisal(figures.winningBid),
-    ltvPct: ({ loan }) => t('roi.loan', { amount: money(loan) }),
-    ratePct: ({ interest, figures }) =>
-      t('roi.monthly', { amount: money(interest / figures.holdingMonths) }),
-    holdingMonths: ({ figures }) => period(figures.holdingMonths),
-    repairCost: ({ figures }) =>
-      figures.repairCost ? inWords(figures.repairCost) : t('roi.noRepair'),
-    resalePrice({ figures, breakEven }) {
-      if (!unlocked) return ofAppraisal(figures.resalePrice);
-      return breakEven === null
-        ? t('roi.noBreakEven')
-        : t('roi.breakEven', { amount: money(breakEven) });
+  const breakEven: Readout = {
+    pick: (outcome) => outcome.breakEven ?? Infinity,
+    format: (price) =>
+      price < Infinity ? t('roi.breakEven', { amount: money(price) }) : t('roi.noBreakEven'),
+  };
+
+  const explanations: Record<SliderField, Readout> = {
+    winningBid: { pick: ({ figures }) => figures.winningBid, format: ofAppraisal },
+    ltvPct: { pick: ({ loan }) => loan, format: (loan) => t('roi.loan', { amount: money(loan) }) },
+    ratePct: {
+      pick: ({ interest, figures }) => interest / figures.holdingMonths,
+      format: (monthly) => t('roi.monthly', { amount: money(monthly) }),
     },
+    holdingMonths: { pick: ({ figures }) => figures.holdingMonths, format: period },
+    repairCost: {
+      pick: ({ figures }) => figures.repairCost,
+      format: (cost) => (cost ? inWords(cost) : t('roi.noRepair')),
+    },
+    resalePrice: unlocked
+      ? breakEven
+      : { pick: ({ figures }) => figures.resalePrice, format: ofAppraisal },
   };
 
   return (

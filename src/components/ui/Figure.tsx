@@ -1,33 +1,24 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { textWidth, typography } from '../../theme';
+import { fittingSize } from '../../theme';
 import { AppText, type AppTextProps } from './AppText';
 
 export type FigureProps = AppTextProps & {
-  children: string;
   /** The width it may take. A longer figure is set smaller, never cut or wrapped. */
   room?: number;
 };
 
-export function Figure({
-  children,
-  room,
-  variant = 'body',
-  style,
-  ...rest
-}: FigureProps): ReactNode {
-  const scale = room ? room / textWidth(children, variant) : 1;
-  const smaller = scale < 1 && { fontSize: Math.floor(typography[variant].fontSize * scale) };
+export function Figure({ room, variant = 'body', style, ...rest }: FigureProps): ReactNode {
+  const fontSize =
+    typeof rest.children === 'string' ? fittingSize(rest.children, variant, room) : undefined;
   return (
     <AppText
       variant={variant}
       numberOfLines={1}
       adjustsFontSizeToFit
-      style={[styles.figure, smaller, style]}
+      style={[styles.figure, !!fontSize && { fontSize }, style]}
       {...rest}
-    >
-      {children}
-    </AppText>
+    />
   );
 }
 

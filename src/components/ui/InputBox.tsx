@@ -1,4 +1,4 @@
-import { useState, type ReactNode, type RefObject } from 'react';
+import { memo, useState, type ReactNode, type RefObject } from 'react';
 import {
   Pressable,
   StyleSheet,
@@ -8,7 +8,15 @@ import {
   type TextInputProps,
   type ViewStyle,
 } from 'react-native';
-import { colors, radius, sizes, spacing, textWidth, typography } from '../../theme';
+import {
+  colors,
+  radius,
+  sizes,
+  spacing,
+  textWidth,
+  typography,
+  type TextVariant,
+} from '../../theme';
 import { AppText } from './AppText';
 
 export type InputBoxProps = Omit<TextInputProps, 'style'> & {
@@ -27,6 +35,20 @@ export type InputBoxProps = Omit<TextInputProps, 'style'> & {
 
 const MAX_FONT_SCALE = 1.3;
 
+const Unit = memo(function Unit({
+  text,
+  variant,
+}: {
+  text: string;
+  variant: TextVariant;
+}): ReactNode {
+  return (
+    <AppText variant={variant} maxFontSizeMultiplier={MAX_FONT_SCALE} aria-hidden>
+      {text}
+    </AppText>
+  );
+});
+
 export function InputBox({
   label,
   inputRef,
@@ -43,13 +65,6 @@ export function InputBox({
   const [focused, setFocused] = useState(false);
   const { fontScale } = useWindowDimensions();
   const variant = look === 'plain' ? 'input' : 'strong';
-  const unit = (text: string | undefined): ReactNode =>
-    !!text &&
-    !!input.value && (
-      <AppText variant={variant} maxFontSizeMultiplier={MAX_FONT_SCALE} aria-hidden>
-        {text}
-      </AppText>
-    );
   // An input as wide as its text keeps the unit beside the number.
   const hugs = !!input.value && (look === 'figure' ? !!prefix : !!suffix);
   const hugging = hugs && {
@@ -71,7 +86,7 @@ export function InputBox({
       ]}
     >
       {before}
-      {unit(prefix)}
+      {!!prefix && !!input.value && <Unit text={prefix} variant={variant} />}
       <TextInput
         ref={inputRef}
         aria-label={label}
@@ -94,7 +109,7 @@ export function InputBox({
         ]}
         {...input}
       />
-      {unit(suffix)}
+      {!!suffix && !!input.value && <Unit text={suffix} variant={variant} />}
       {after}
     </Pressable>
   );
