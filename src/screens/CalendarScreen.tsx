@@ -59,15 +59,13 @@ export default function CalendarScreen(): ReactNode {
         ItemSeparatorComponent={CardGap}
         ListHeaderComponent={
           <View style={[layout.stack, styles.top]}>
-            <Card variant="rows" style={styles.grid}>
-              <MonthGrid
-                month={month}
-                chosen={chosen}
-                sales={sales}
-                onMonth={setMonth}
-                onPick={setChosen}
-              />
-            </Card>
+            <MonthGrid
+              month={month}
+              chosen={chosen}
+              sales={sales}
+              onMonth={setMonth}
+              onPick={setChosen}
+            />
             <GroupTitle title={date(chosen, 'long')} />
           </View>
         }
@@ -95,5 +93,4 @@ export default function CalendarScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   top: { paddingVertical: spacing.md },
-  grid: { paddingHorizontal: spacing.xs },
 });

@@ -6,6 +6,7 @@ import { addMonths, monthWeeks, type Month } from '../../domain/calendar';
 import type { Day, Property } from '../../domain/model';
 import { layout, spacing } from '../../theme';
 import { AppText } from '../ui/AppText';
+import { Card } from '../ui/Card';
 import { IconButton } from '../ui/IconButton';
 import { DayCell } from './DayCell';
 
@@ -22,7 +23,7 @@ export function MonthGrid({ month, chosen, sales, onMonth, onPick }: Props): Rea
   const today = useNotebookState((state) => state.today);
   const title = date(month, 'monthYear');
   return (
-    <View>
+    <Card variant="rows" style={styles.card}>
       <View style={layout.row}>
         <IconButton
           icon="chevron-back"
@@ -76,11 +77,12 @@ export function MonthGrid({ month, chosen, sales, onMonth, onPick }: Props): Rea
           </View>
         ))}
       </View>
-    </View>
+    </Card>
   );
 }
 
 const styles = StyleSheet.create({
+  card: { paddingHorizontal: spacing.xs },
   weekdays: { flexDirection: 'row', paddingBottom: spacing.sm },
   week: { flexDirection: 'row', height: 46 },
 });
