@@ -30,7 +30,6 @@ export async function tour(phone: Phone, { t, id, pro, see }: Options) {
   await phone.choose(t('round.weeks', { count: 5 }));
   await see('failed-round');
   await peek(t('calendar.pick'), 'date-picker');
-  await close();
   await see('discard');
   await phone.tap(t('discard.confirm'));
   await peek(t('steps.undo'), 'undo');
@@ -44,7 +43,7 @@ export async function tour(phone: Phone, { t, id, pro, see }: Options) {
   await close();
   await back();
 
-  await phone.id('open-rights').press('Enter');
+  await phone.id('open-rights').click();
   await see('rights');
   await phone.id('right-row').first().click();
   await see('right-editor');
