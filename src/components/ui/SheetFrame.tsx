@@ -15,7 +15,7 @@ export function SheetFrame({ title, onDismiss, children }: Props): ReactNode {
   const { t } = useWords();
   const insets = useSafeAreaInsets();
   const [translateY] = useState(() => new Animated.Value(RISE));
-  useEffect(() => void glideHome(translateY), [translateY]);
+  useEffect(() => glideHome(translateY), [translateY]);
   return (
     <Modal
       transparent

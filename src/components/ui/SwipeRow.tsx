@@ -16,7 +16,7 @@ export function SwipeRow({ label, onSwipe, children }: Props): ReactNode {
   const [responder] = useState(() => {
     const end = (next: typeof phase): void => {
       setPhase(next);
-      void glideHome(translateX);
+      glideHome(translateX);
     };
     return PanResponder.create({
       onMoveShouldSetPanResponderCapture: (_, { dx, dy }) =>
