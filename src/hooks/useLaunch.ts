@@ -1,4 +1,4 @@
-import { useFonts } from 'expo-font';
+import { loadAsync } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { useCallback, useEffect, useState } from 'react';
 import { openRuntime, type Runtime, type Services } from '../state/runtime';
@@ -6,18 +6,20 @@ import { FONT_FILES } from '../theme/fontFiles';
 
 void SplashScreen.preventAutoHideAsync();
 
+// Started on import, so that the files arrive while the rest of the app loads.
+const fonts = loadAsync(FONT_FILES);
+
 type Launch = { runtime: Runtime | 'opening' | 'failed'; retry: () => void };
 
-/** Loads the fonts and the notebook side by side, behind the system's splash. */
+/** Opens the notebook behind the system's splash. A font that fails does not keep it shut. */
 export function useLaunch(services: Services): Launch {
-  const [fontsLoaded, fontError] = useFonts(FONT_FILES);
-  const [opened, setOpened] = useState<Launch['runtime']>('opening');
+  const [runtime, setRuntime] = useState<Launch['runtime']>('opening');
   const open = useCallback(() => {
-    openRuntime(services).then(setOpened, () => setOpened('failed'));
+    void Promise.allSettled([openRuntime(services), fonts]).then(([opened]) =>
+      setRuntime(opened.status === 'fulfilled' ? opened.value : 'failed'),
+    );
   }, [services]);
   useEffect(open, [open]);
-
-  const runtime = fontsLoaded || fontError ? opened : 'opening';
   useEffect(() => {
     if (runtime !== 'opening') SplashScreen.hide();
   }, [runtime]);

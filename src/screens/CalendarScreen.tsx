@@ -56,6 +56,7 @@ export default function CalendarScreen(): ReactNode {
         data={byTime}
         renderItem={renderCard}
         initialNumToRender={2}
+        windowSize={3}
         ItemSeparatorComponent={CardGap}
         ListHeaderComponent={
           <View style={[layout.stack, styles.top]}>

@@ -1,5 +1,11 @@
-import { memo, useCallback, useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
-import { StyleSheet, View, type FlatList, type ListRenderItem } from 'react-native';
+import { useCallback, useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type FlatList,
+  type ListRenderItem,
+} from 'react-native';
 import { useNotebookState } from '../../context/RuntimeContext';
 import { useWords } from '../../context/WordsContext';
 import {
@@ -15,26 +21,18 @@ import { layout, sizes, spacing } from '../../theme';
 import { LoadProblems } from '../layout/LoadProblems';
 import { CardGap } from '../property/CardGap';
 import { DeletePropertySheet } from '../property/DeletePropertySheet';
-import { PropertyCard } from '../property/PropertyCard';
 import { PropertyList } from '../property/PropertyList';
 import { EmptyState } from '../ui/EmptyState';
 import { IconButton } from '../ui/IconButton';
-import { SwipeRow } from '../ui/SwipeRow';
 import { FilterBar } from './FilterBar';
+import { ListRow } from './ListRow';
 import { ListTally } from './ListTally';
 import { SortMenu } from './SortMenu';
 
 type Props = { filters: Filters; onFilter: (change: Partial<Filters>) => void };
-type RowProps = { property: Property; onDelete: (property: Property) => void };
 
-const Row = memo(function Row({ property, onDelete }: RowProps): ReactNode {
-  const { t } = useWords();
-  return (
-    <SwipeRow label={t('common.delete')} onSwipe={() => onDelete(property)}>
-      <PropertyCard property={property} onDelete={onDelete} />
-    </SwipeRow>
-  );
-});
+const LEAST_ROW_HEIGHT = 176;
+const HEIGHT_ABOVE_LIST = 230;
 
 export function Listing({ filters, onFilter }: Props): ReactNode {
   const { t } = useWords();
@@ -43,6 +41,10 @@ export function Listing({ filters, onFilter }: Props): ReactNode {
   const today = useNotebookState((state) => state.today);
   const [order, setOrder] = useState<SortOrder>('deadline');
   const [doomed, setDoomed] = useState<Property | null>(null);
+  const rowsInView = Math.max(
+    1,
+    Math.ceil((useWindowDimensions().height - HEIGHT_ABOVE_LIST) / LEAST_ROW_HEIGHT),
+  );
   const list = useRef<FlatList<Property>>(null);
 
   const sorted = useMemo(
@@ -51,8 +53,10 @@ export function Listing({ filters, onFilter }: Props): ReactNode {
   );
   const { shown, counts } = useMemo(() => filterProperties(sorted, filters), [sorted, filters]);
   const renderRow = useCallback<ListRenderItem<Property>>(
-    ({ item }) => <Row property={item} onDelete={setDoomed} />,
-    [],
+    ({ item, index }) => (
+      <ListRow property={item} urgent={index < rowsInView} onDelete={setDoomed} />
+    ),
+    [rowsInView],
   );
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [filters, order]);
 
@@ -67,6 +71,7 @@ export function Listing({ filters, onFilter }: Props): ReactNode {
         ref={list}
         data={shown}
         renderItem={renderRow}
+        initialNumToRender={rowsInView}
         ItemSeparatorComponent={CardGap}
         ListHeaderComponent={LoadProblems}
         ListEmptyComponent={

@@ -12,9 +12,9 @@ export function PropertyList({ contentContainerStyle, ...list }: Props): ReactNo
   return (
     <FlatList
       keyExtractor={placeKey}
-      initialNumToRender={4}
+
       maxToRenderPerBatch={4}
-      windowSize={3}
+      windowSize={5}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[layout.column, styles.content, contentContainerStyle]}
       {...list}

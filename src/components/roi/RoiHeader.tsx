@@ -4,7 +4,7 @@ import { useCalculator, useDraft } from '../../context/CalculatorContext';
 import { useFrame } from '../../context/FrameContext';
 import { useWords } from '../../context/WordsContext';
 import { roiMarks } from '../../domain/scenario';
-import { spacing } from '../../theme';
+import { sizes, spacing } from '../../theme';
 import { Header } from '../layout/Header';
 import { AppText } from '../ui/AppText';
 import { LiveFigure } from './LiveFigure';
@@ -63,7 +63,7 @@ export function RoiHeader({ children }: { children: ReactNode }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  result: { paddingTop: spacing.md },
-  label: { position: 'absolute', top: -10, right: 0, textAlign: 'right', maxWidth: 480 },
-  value: { textAlign: 'right' },
+  result: { paddingTop: spacing.lg },
+  label: { position: 'absolute', top: -5, right: 0, textAlign: 'right', maxWidth: sizes.column },
+  value: { textAlign: 'right', top: -spacing.xs },
 });

@@ -43,7 +43,12 @@ const Unit = memo(function Unit({
   variant: TextVariant;
 }): ReactNode {
   return (
-    <AppText variant={variant} maxFontSizeMultiplier={MAX_FONT_SCALE} aria-hidden>
+    <AppText
+      variant={variant}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      style={styles.unit}
+      aria-hidden
+    >
       {text}
     </AppText>
   );
@@ -152,6 +157,7 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
+  unit: { paddingTop: 2 },
   filling: { flexGrow: 1, width: 0 },
   tabular: { fontVariant: ['tabular-nums'] },
   multiline: {

@@ -103,7 +103,7 @@ export const notebook: Korean<typeof english> = {
     title: '회차별 최저가',
     note: '유찰마다 {{rate}}% 저감',
     round: '유찰 {{round}}회',
-    failed: '지난 기일',
+    failed: '종료',
     current: '현재',
     ahead: '또 유찰되면',
     undo: '마지막 유찰 되돌리기',
