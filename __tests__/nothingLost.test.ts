@@ -121,6 +121,8 @@ async function recover(model: Model, phone: UnreliablePhone): Promise<void> {
   await letAppWork(model, phone, 1000);
   expect(await notebook.writes.settled()).toBe(true);
   expect(sync.store.getState().failed).toBe(false);
+  // One that was set late, by a stalled call, rings at once.
+  phone.passHours(0);
   expectRemindersToMatchPlan(phone.app);
 }
 

@@ -358,3 +358,12 @@ describe('while a page is unreadable', () => {
     expect(countFor(app, /^p10$/)).toBe(0);
   });
 });
+
+test('a reminder that is running late is left to ring', async () => {
+  const app = await open([sale]);
+  await app.notebook.writes.settled();
+  app.stop();
+  expect(pendingTimes(await reopen(app, () => new Date('2027-01-15T09:05')))).toEqual([
+    nineOn('2027-01-15'),
+  ]);
+});

@@ -18,6 +18,8 @@ export type Reconciled = { failed: boolean; coveredUntil: Instant | null };
 const MAX_SCHEDULED = 60;
 // Past this, iOS silently drops the ones that were added first.
 const PHONE_CAPACITY = 64;
+// An inexact Android alarm can still be pending after its time, and must be left to ring.
+const LATE_MS = 2 * 60 * 60 * 1000;
 
 // Not random, so that a kill between scheduling and saving can never leave a duplicate.
 function alarmId({ propertyId, offsetDays }: PlannedReminder): string {
@@ -41,9 +43,18 @@ export function createReconciler(
 
     const now = notebook.now();
     const sales = allowed ? [...properties.values()] : [];
-    const plan = planReminders(sales, settings.reminderOffsets, now);
+    const recent = planReminders(
+      sales,
+      settings.reminderOffsets,
+      new Date(now.getTime() - LATE_MS),
+    );
+    const nowText = now.toISOString();
+    const due = recent.filter(({ fireAt }) => fireAt <= nowText);
+    const plan = recent.slice(due.length);
     const soonest = plan.slice(0, Math.min(MAX_SCHEDULED, free));
-    const times = new Map(soonest.map((planned) => [alarmId(planned), planned.fireAt]));
+    const times = new Map(
+      [...due, ...soonest].map((planned) => [alarmId(planned), planned.fireAt]),
+    );
     const onTime = ours.filter(({ id, fireAt }) => times.get(id) === fireAt);
 
     let failed = false;
