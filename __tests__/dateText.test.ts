@@ -9,6 +9,8 @@ test.each(cases)('"$text" is $date at $time', ({ text, date, time }) => {
 
 test.each([
   ['15 Jan 2027', null],
+  ['2027년1월15일 제12345호', null],
+  ['2027.1.15 월 10:00', '10:00'],
   ['Friday, January 15th, 2027 at 2:30 p.m.', '14:30'],
   ['2027-01-15T10:00:00', '10:00'],
   ['２０２７．０１．１５', null],
@@ -22,6 +24,9 @@ test.each([
   ['01/02/2027', 'yearFirst'],
   ['0027-01-15', 'yearRange'],
   ['2027-01', 'incomplete'],
+  ['2027115', 'incomplete'],
+  ['2027년 1월 15일 2시', 'noSuchTime'],
+  ['2027.01.15 10:00 경매법정', 'unreadable'],
   ['2027-02-29', 'noSuchDay'],
   ['2027-01-15 24:00', 'noSuchTime'],
   ['2027-01-18 ~ 2027-01-20', 'several'],

@@ -110,8 +110,12 @@ test('an amount groups as it is typed, keeps its caret and is never changed sile
     await field.press(key);
   await expect(field).toHaveValue('62,170,000,000');
 
-  await phone.type('Appraised value', '3.5억');
-  await expect(field).toHaveValue('3.5억');
+  await phone.type('Appraised value', '0');
+  for (const key of ['Home', '5', '0']) await field.press(key);
+  await expect(field).toHaveValue('50');
+
+  await phone.type('Appraised value', '3,5억');
+  await expect(field).toHaveValue('3,5억');
   await field.blur();
   await expect(field).toHaveValue('350,000,000');
 
@@ -135,7 +139,9 @@ test('a date can be typed as digits or with its own separators', async ({ phone 
     await expect(phone.field('Sale date')).toHaveValue('2027-01-12');
   }
   await expect(phone.field('Sale time')).toHaveValue('14:00');
+  await phone.type('Sale date', '2027115');
   await phone.type('Sale time', '930');
+  await expect(phone.text('Enter the whole date')).toBeVisible();
   await phone.fill({ 'Sale date': '01/02/2027' });
   await expect(phone.field('Sale time')).toHaveValue('09:30');
   await expect(phone.text('The order is unclear')).toBeVisible();

@@ -42,7 +42,8 @@ const THOUSANDS = units({
 const MAX_CHARS = 100;
 const HANGUL_DIGITS = '일이삼사오육칠팔구';
 const SHARE_OF_APPRAISAL = /\( ?[↓▼-]? ?[\d.]+ ?% ?[↓▼]? ?\)/g;
-const LABEL = /^(?:감정(?:가격?|평가액)|최저(?:매각|입찰)?가격?|보증금|채권최고액) ?:? ?/;
+const LABEL =
+  /^(?:감정(?:가격?|평가액)|최저(?:매각|입찰)?가격?|(?:임차|입찰)?보증금|전세금|청구금액|채권최고액) ?:? ?/;
 const CURRENCY_BEFORE = /^(?:일?금|krw|usd|us\$|[₩\\$€£¥]) ?/;
 const CURRENCY_AFTER = / ?(?:원정?|won|krw|usd|[₩$€£¥])$/;
 

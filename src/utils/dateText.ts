@@ -30,7 +30,7 @@ const MONTH_NAMED =
 const TIME =
   /^(am|pm|오전|오후)? ?(\d{1,2}?)(?:[:.]?(\d{2})(?::\d{2})?| ?시(?: ?(\d{1,2}) ?분?| ?(반))?)? ?(am|pm)?$/;
 
-/** Reads a time of day as `HH:mm`, or null when there is no such time. */
+/** Reads a time of day as `HH:mm`, or null when there is no such time or it is unclear. */
 export function parseTimeText(text: string): string | null {
   const match = TIME.exec(foldText(text).replace(/([ap])\.m\.?/, '$1m'));
   if (!match) return null;
@@ -40,6 +40,8 @@ export function parseTimeText(text: string): string | null {
   const minute = halfPast ? 30 : Number(minutes ?? koreanMinutes ?? 0);
   let hour = Number(hours);
   if (hour > (half && !afternoon ? 12 : 23) || minute > 59) return null;
+  // Nobody bids at night, so a bare 2:00 is more likely 14:00.
+  if (!half && /^[1-6]$/.test(hours ?? '')) return null;
   if (half) hour = (hour % 12) + (afternoon ? 12 : 0);
   return [hour, minute].map((part) => String(part).padStart(2, '0')).join(':');
 }
@@ -58,7 +60,7 @@ function splitDate(text: string): DateParts | null {
 
 function whyNoDate(text: string): DateRefusal {
   if (/^\d{1,2} ?[-./년] ?\d{1,2} ?[-./월] ?\d/.test(text)) return 'yearFirst';
-  return /^\d{1,4}(?: ?[-./년월]? ?\d{1,2})? ?[-./년월일]?$/.test(text)
+  return /^\d{1,4}(?: ?[-./년월]? ?\d{1,3})? ?[-./년월일]?$/.test(text)
     ? 'incomplete'
     : 'unreadable';
 }
@@ -81,9 +83,9 @@ export function parseDateText(text: string): ParsedDate {
   if (parts.year < YEARS.min || parts.year > YEARS.max) return refuse('yearRange');
   const date = moment.utc([parts.year, parts.month, parts.day]);
   if (!date.isValid()) return refuse('noSuchDay');
-  const timeText = parts.rest.trim().replace(/^a?t/, '');
+  const timeText = parts.rest.trim().replace(/^(?:a?t|월)|제 ?\d+ ?호$/g, '');
   const time = timeText ? parseTimeText(timeText) : null;
   if (timeText && !time)
-    return refuse(/^[\d:. ]+$|[시:]|[ap]m/.test(timeText) ? 'noSuchTime' : 'unreadable');
+    return refuse(/^(?:[\d:. 시분]|오[전후]|[ap]m)+$/.test(timeText) ? 'noSuchTime' : 'unreadable');
   return { ok: true, date: date.format('YYYY-MM-DD'), time };
 }

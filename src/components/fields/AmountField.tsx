@@ -31,7 +31,7 @@ export function AmountField({
   function change(event: TextInputChangeEvent): void {
     const entered = event.nativeEvent.text;
     if (isPaste(value, entered)) return settle(entered);
-    const masked = maskAmount(entered, caretAfter(event));
+    const masked = maskAmount(value, entered, caretAfter(event));
     onChangeText(masked.text);
     if (masked.text !== entered && masked.caret < masked.text.length)
       setCaret({ at: masked.caret });

@@ -67,12 +67,8 @@ export function SaleDateFields({ label, day, time }: Props): ReactNode {
           inputMode="numeric"
           placeholder={DEFAULT_SALE_TIME}
           selectTextOnFocus
-          // An hour that starts with 3 or more has only that digit.
-          onChangeText={(text) =>
-            time.onChangeText(
-              maskTyped(time.value, text, /^[3-9]/.test(text) ? TIME_MASK.slice(1) : TIME_MASK),
-            )
-          }
+
+          onChangeText={(text) => time.onChangeText(maskTyped(time.value, text, TIME_MASK))}
           onSettle={() => {
             time.onChangeText(parseTimeText(time.value) ?? time.value);
             time.onSettle?.();

@@ -28,10 +28,10 @@ export const input = {
     empty: 'Enter a date.',
     yearFirst: 'The order is unclear. Start with the full year, like 2027-01-15.',
     yearRange: 'The year must be from 1900 to 2099.',
-    incomplete: 'Enter the year, month and day.',
+    incomplete: 'Enter the whole date, like 2027-01-15.',
     noSuchDay: 'There is no such day.',
-    noSuchTime: 'Enter a time from 00:00 to 23:59.',
+    noSuchTime: 'Enter a 24-hour time, like 14:00.',
     several: 'That is a range. Enter one date.',
-    unreadable: 'That is not a date. Write it like 2027-01-15.',
+    unreadable: 'Enter just the date, like 2027-01-15.',
   },
 } as const;
