@@ -99,7 +99,7 @@ test('a screen reader deletes a card without the swipe', async () => {
 test('a screen reader moves a slider, and the keyboard leaves only the ROI pinned', async () => {
   await start();
   for (const name of [HANBIT, /17\.1%/]) await tap(name);
-  fireEvent(screen.getByRole('slider', { name: 'Winning bid' }), 'accessibilityAction', {
+  fireEvent(screen.getByRole('adjustable', { name: 'Winning bid' }), 'accessibilityAction', {
     nativeEvent: { actionName: 'increment' },
   });
   expect(screen.getByDisplayValue('453,000,000')).toBeOnTheScreen();

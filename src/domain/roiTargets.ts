@@ -17,8 +17,10 @@ function lastPassing(good: number, bad: number, passes: (amount: number) => bool
 
 /** The highest bid that still makes the target, or null when none does. */
 export function bidCeiling(inputs: RoiInputs, targetRoiPct: number): number | null {
+  const trial = { ...inputs };
   const meetsTarget = (winningBid: number): boolean => {
-    const { roi } = computeRoi({ ...inputs, winningBid });
+    trial.winningBid = winningBid;
+    const { roi } = computeRoi(trial);
     return roi !== null && roi >= targetRoiPct / 100;
   };
   return meetsTarget(1) ? lastPassing(1, MAX_AMOUNT + 1, meetsTarget) : null;
@@ -26,7 +28,10 @@ export function bidCeiling(inputs: RoiInputs, targetRoiPct: number): number | nu
 
 /** The lowest resale price that loses nothing after tax, or null when every price loses. */
 export function breakEvenResale(inputs: RoiInputs): number | null {
-  const losesNothing = (resalePrice: number): boolean =>
-    computeRoi({ ...inputs, resalePrice }).net >= 0;
+  const trial = { ...inputs };
+  const losesNothing = (resalePrice: number): boolean => {
+    trial.resalePrice = resalePrice;
+    return computeRoi(trial).net >= 0;
+  };
   return losesNothing(HIGHEST_RESALE) ? lastPassing(HIGHEST_RESALE, -1, losesNothing) : null;
 }

@@ -44,11 +44,7 @@ export function textWidth(text: string, variant: TextVariant): number {
 }
 
 /** The smaller size that a figure needs to fit its room, if it needs one. */
-export function fittingSize(
-  text: string,
-  variant: TextVariant,
-  room = Infinity,
-): number | undefined {
-  const scale = room / textWidth(text, variant);
+export function fittingSize(text: string, variant: TextVariant, room?: number): number | undefined {
+  const scale = room ? room / textWidth(text, variant) : 1;
   return scale < 1 ? Math.floor(typography[variant].fontSize * scale * 2) / 2 : undefined;
 }

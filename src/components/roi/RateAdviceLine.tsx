@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
 import { useCalculator, useDraft } from '../../context/CalculatorContext';
 import { useNotebookState } from '../../context/RuntimeContext';
 import { useWords } from '../../context/WordsContext';
@@ -23,11 +24,12 @@ export function RateAdviceLine({ height }: { height: number }): ReactNode {
     outcome ? rateAdvice(property.type, outcome.figures, defaultCgtPct) : [];
   const describe = ({ basis, pct, homePct }: RateAdvice): string =>
     homePct ? t('rates.advice.officetel', { pct, homePct }) : t(`rates.advice.${basis}`, { pct });
-  const rates = useDraft((state) => adviceFor(state).map(describe).join(', '));
+  const first = useDraft(useShallow((state) => adviceFor(state)[0]));
+  const second = useDraft(useShallow((state) => adviceFor(state)[1]));
+  const advice = [first, second].filter((each) => each !== undefined);
+  const rates = advice.map(describe).join(', ');
   const take = (): void =>
-    draft.set(
-      Object.fromEntries(adviceFor(draft.store.getState()).map(({ field, pct }) => [field, pct])),
-    );
+    draft.set(Object.fromEntries(advice.map(({ field, pct }) => [field, pct])));
 
   return (
     <View style={[styles.line, { height }, !!rates && styles.advising]} testID="rate-advice">

@@ -1,4 +1,4 @@
-import { useCallback, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useCalculator, useDraft } from '../../context/CalculatorContext';
 import { useFrame } from '../../context/FrameContext';
@@ -20,8 +20,8 @@ const LEAST_LABEL_WIDTH = 80;
 function DraftSlider({ field, stops }: Omit<Props, 'explain'>): ReactNode {
   const { t, money } = useWords();
   const { draft } = useCalculator();
-  const value = useDraft(({ figures }) => figures[field]);
-  const change = useCallback((stop: number) => draft.set({ [field]: stop }), [draft, field]);
+  const [held, setHeld] = useState<number | null>(null);
+  const value = useDraft(({ figures }) => held ?? figures[field]);
   const spoken = {
     amount: money,
     percent: (pct: number) => `${pct}%`,
@@ -33,7 +33,8 @@ function DraftSlider({ field, stops }: Omit<Props, 'explain'>): ReactNode {
       stops={stops}
       value={value}
       valueText={spoken(value)}
-      onChange={change}
+      onChange={(stop) => draft.set({ [field]: stop })}
+      onHold={setHeld}
     />
   );
 }

@@ -1,5 +1,5 @@
 import Slider from '@react-native-community/slider';
-import { memo, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, sizes } from '../../theme';
 
@@ -11,11 +11,8 @@ type Props = {
   value: number;
   valueText: string;
   onChange: (value: number) => void;
-};
-
-type TrackProps = Pick<Props, 'stops' | 'onChange'> & {
-  index: number;
-  onHold: (index: number | null) => void;
+  /** `value` must stay at this until null comes, or a drag's thumb is pulled back. */
+  onHold: (value: number | null) => void;
 };
 
 const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
@@ -32,32 +29,7 @@ const MOVES: Record<string, number> = {
   Home: -Infinity,
 };
 
-const Track = memo(function Track({ stops, index, onHold, onChange }: TrackProps): ReactNode {
-  return (
-    <View aria-hidden>
-      <Slider
-        value={index}
-        step={1}
-        maximumValue={stops.length - 1}
-        tapToSeek
-        minimumTrackTintColor={colors.action}
-        maximumTrackTintColor={colors.fieldBorder}
-        thumbTintColor={colors.action}
-        onSlidingStart={() => onHold(index)}
-        onSlidingComplete={() => onHold(null)}
-        onValueChange={(moved) => {
-          const stop = stops[Math.round(moved)];
-          if (stop !== undefined) onChange(stop);
-        }}
-        style={styles.track}
-      />
-    </View>
-  );
-});
-
-export function StopSlider({ label, stops, value, valueText, onChange }: Props): ReactNode {
-  // Held still during a drag, or the thumb would be pulled back to where the finger was.
-  const [heldIndex, setHeldIndex] = useState<number | null>(null);
+export function StopSlider({ label, stops, value, valueText, onChange, onHold }: Props): ReactNode {
   const last = stops.length - 1;
   const found = stops.findIndex((stop) => stop >= value);
   const next = found < 0 ? stops.length : found;
@@ -73,7 +45,8 @@ export function StopSlider({ label, stops, value, valueText, onChange }: Props):
   return (
     <View
       accessible
-      role="slider"
+      // iOS gives the adjustable trait for this name only, not for role="slider".
+      accessibilityRole="adjustable"
       tabIndex={0}
       aria-label={label}
       aria-valuemin={0}
@@ -86,9 +59,27 @@ export function StopSlider({ label, stops, value, valueText, onChange }: Props):
         if (event.key in MOVES) event.preventDefault();
         move(MOVES[event.key]);
       }}
+      onTouchCancel={() => onHold(null)}
       style={styles.slider}
     >
-      <Track stops={stops} index={heldIndex ?? index} onHold={setHeldIndex} onChange={onChange} />
+      <View aria-hidden>
+        <Slider
+          value={index}
+          step={1}
+          maximumValue={last}
+          tapToSeek
+          minimumTrackTintColor={colors.action}
+          maximumTrackTintColor={colors.fieldBorder}
+          thumbTintColor={colors.action}
+          onSlidingStart={() => onHold(value)}
+          onSlidingComplete={() => onHold(null)}
+          onValueChange={(moved) => {
+            const stop = stops[Math.round(moved)];
+            if (stop !== undefined) onChange(stop);
+          }}
+          style={styles.track}
+        />
+      </View>
     </View>
   );
 }
