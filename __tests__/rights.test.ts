@@ -110,12 +110,13 @@ test('a new base takes the mark from the old one', () => {
   expect(rights.map((right) => right.isBaseRight)).toEqual([false, true]);
 });
 
-test('the override lasts until a change brings a new reason or caution', () => {
+test('the override lasts until a change brings a new reason, a new caution or more to pay', () => {
   const lease = makeRight({ kind: 'lease', registeredOn: BEFORE, status: 'assumed' });
   const reviewed = makeProperty({ rights: [base, lease], safetyOverride: true });
   expect(withRight(reviewed, { ...lease, holder: 'Corrected' }).safetyOverride).toBe(true);
   expect(withRight(reviewed, makeRight()).safetyOverride).toBe(true);
   expect(withRight(reviewed, { ...lease, id: 'second' }).safetyOverride).toBe(false);
   expect(withRight(reviewed, { ...lease, status: 'extinguished' }).safetyOverride).toBe(false);
+  expect(withRight(reviewed, { ...lease, amount: lease.amount + 1 }).safetyOverride).toBe(false);
   expect(withoutRight(reviewed, base.id).safetyOverride).toBe(false);
 });

@@ -1,14 +1,21 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { DEFAULT_SETTINGS } from '../src/domain/defaults';
 import { MAX_AMOUNT } from '../src/domain/limits';
 import { resaleParts } from '../src/domain/resaleParts';
 import { computeRoi } from '../src/domain/roi';
 import { roiCurve } from '../src/domain/roiCurve';
 import { bidCeiling, breakEvenResale } from '../src/domain/roiTargets';
-import { roiMarks, startingScenario } from '../src/domain/scenario';
+import {
+  coveringCosts,
+  needsRecheck,
+  roiMarks,
+  scenarioFloors,
+  startingScenario,
+  withScenario,
+} from '../src/domain/scenario';
 import { sliderStops } from '../src/domain/sliderStops';
 import { cases } from './cases/roi.json';
-import { makeFigures, makeProperty } from './support/builders';
+import { makeFigures, makeProperty, makeRight } from './support/builders';
 import { holds } from './support/seeded';
 
 const amount = fc.oneof(
@@ -117,6 +124,28 @@ test('a new scenario starts at the minimum bid and the appraisal', () => {
 
 test('an ROI is marked from one won under either floor', () => {
   const figures = makeFigures({ winningBid: 100, otherCosts: 50 });
-  expect(roiMarks(figures, { minBid: 100, assumedTotal: 50 })).toEqual([]);
-  expect(roiMarks(figures, { minBid: 101, assumedTotal: 51 })).toEqual(['belowMinimum', 'recheck']);
+  expect(roiMarks(figures, { minBid: 100, otherCosts: 50 })).toEqual([]);
+  expect(roiMarks(figures, { minBid: 101, otherCosts: 51 })).toEqual(['belowMinimum', 'recheck']);
+});
+
+describe('a right assumed after the scenario was saved', () => {
+  const save = (property, otherCosts) =>
+    withScenario(property, makeFigures({ otherCosts }), property.createdAt);
+  const assume = (property, amount) => ({
+    ...property,
+    rights: [makeRight({ status: 'assumed', amount })],
+  });
+  const withOwnCosts = save(makeProperty(), 15);
+
+  test('comes on top of the user’s own costs, and is counted once', () => {
+    const first = assume(withOwnCosts, 20);
+    expect(coveringCosts(scenarioFloors(first))).toBe(35);
+    expect(coveringCosts(scenarioFloors(assume(save(first, 35), 30)))).toBe(45);
+  });
+
+  test('needs a recheck until costs that are large enough are saved', () => {
+    expect(needsRecheck(assume(withOwnCosts, 10))).toBe(true);
+    expect(needsRecheck(save(assume(withOwnCosts, 10), 15))).toBe(false);
+    expect(needsRecheck(save(assume(withOwnCosts, 20), 15))).toBe(true);
+  });
 });

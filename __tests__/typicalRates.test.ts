@@ -38,5 +38,6 @@ test('a ceiling in a higher bracket is pointed out, for apartments only', () => 
   const figures = makeFigures({ winningBid: 500e6, acqTaxPct: 1.1 });
   expect(higherBracketPct('apartment', figures, 600e6)).toBeNull();
   expect(higherBracketPct('apartment', figures, 750e6)).toBe(2.2);
+  expect(higherBracketPct('apartment', { ...figures, acqTaxPct: 8.4 }, 750e6)).toBeNull();
   expect(higherBracketPct('retail', figures, 750e6)).toBeNull();
 });

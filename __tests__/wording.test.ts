@@ -14,7 +14,7 @@ test('Korean fills in the same values as English', () => {
       : Object.fromEntries(
           Object.entries(text)
             .filter(([key]) => !key.endsWith('_one'))
-            .map(([key, part]) => [key, placeholders(part)]),
+            .map(([key, part]) => [key.replace(/_other$/, ''), placeholders(part)]),
         );
   expect(placeholders(ko)).toEqual(placeholders(en));
 });
@@ -25,6 +25,23 @@ test.each(['<b>A & "B"</b>', '{{text}} {{- text}}', '$t(common.save)', "$& $' $$
     expect(english.t('compare.cell', { caseNumber, text: 'Safe' })).toBe(`${caseNumber}: Safe`);
   },
 );
+
+test('counts are worded without Intl.PluralRules, which Hermes lacks', () => {
+  const { PluralRules } = Intl;
+  Reflect.deleteProperty(Intl, 'PluralRules');
+  jest.isolateModules(() => {
+    const words = jest.requireActual('../src/i18n');
+    const counts = (language) =>
+      [1, 2].map((count) => words.createWords(language, '₩').t('list.count', { count }));
+    expect(['en', 'ko'].flatMap(counts)).toEqual([
+      '1 property',
+      '2 properties',
+      '물건 1건',
+      '물건 2건',
+    ]);
+  });
+  Object.assign(Intl, { PluralRules });
+});
 
 test('the device’s first supported language is used unless the user chose one', () => {
   const device = [{ languageCode: 'ja' }, { languageCode: 'ko' }];

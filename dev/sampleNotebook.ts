@@ -2,7 +2,7 @@ import { startingChecklist } from '../src/domain/checklist';
 import { addDays } from '../src/domain/days';
 import { DEFAULT_SETTINGS } from '../src/domain/defaults';
 import type { Day, Property, PropertyFacts, ScenarioFigures } from '../src/domain/model';
-import { startingScenario } from '../src/domain/scenario';
+import { startingScenario, withScenario } from '../src/domain/scenario';
 import type { Language } from '../src/i18n';
 import type { RightFacts } from '../src/state/rightActions';
 
@@ -190,14 +190,13 @@ function build(
     scenario: null,
     reminders: [],
   };
-  if (scenario)
-    property.scenario = {
-      ...startingScenario(property, DEFAULT_SETTINGS),
-      ...scenario,
-      propertyId: id,
-      savedAt: createdAt,
-    };
-  return property;
+  return scenario
+    ? withScenario(
+        property,
+        { ...startingScenario(property, DEFAULT_SETTINGS), ...scenario },
+        createdAt,
+      )
+    : property;
 }
 
 /** Six invented cases, `sample-1` to `sample-6`, with sales around today. */

@@ -85,7 +85,9 @@ export function makeProperty({
     updatedAt: CREATED_AT,
     rights: rights.map((right) => ({ ...right, propertyId: id })),
     checklist: startingChecklist(id, randomUUID),
-    scenario: scenario ? { ...scenario, propertyId: id, savedAt: CREATED_AT } : null,
+    scenario: scenario
+      ? { ...scenario, propertyId: id, assumedCovered: 0, savedAt: CREATED_AT }
+      : null,
     reminders: [],
     ...makeFacts(overrides),
   };

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 /** Checks a property on the same 1,000 cases every time. */
 export function holds<Inputs>(property: fc.IProperty<Inputs>) {

@@ -67,7 +67,12 @@ export type RoiInputs = {
 
 export type ScenarioFigures = RoiInputs & { targetRoiPct: number };
 
-export type RoiScenario = ScenarioFigures & { propertyId: string; savedAt: Instant };
+export type RoiScenario = ScenarioFigures & {
+  propertyId: string;
+  /** How much of `otherCosts` stands for assumed rights. */
+  assumedCovered: number;
+  savedAt: Instant;
+};
 
 export type Reminder = {
   id: string;

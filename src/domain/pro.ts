@@ -8,7 +8,8 @@ export const PRO_FEATURES = ['unlimited', 'rights', 'roi', 'compare', 'share'] a
 export type ProFeature = (typeof PRO_FEATURES)[number];
 
 export function isUnlocked(entitlement: Entitlement, feature: ProFeature): boolean {
-  return entitlement.isPro || !PRO_FEATURES.includes(feature);
+  const owned: readonly ProFeature[] = entitlement.isPro ? PRO_FEATURES : [];
+  return owned.includes(feature);
 }
 
 export function canAddProperty(entitlement: Entitlement, propertyCount: number): boolean {

@@ -1,17 +1,19 @@
 import { MAX_RIGHTS } from './limits';
 import type { Property, Right } from './model';
-import { judgeRights } from './rights';
+import { assumedTotalOf, judgeRights } from './rights';
 
 function findingsOf(rights: readonly Right[]): string[] {
   const { reasons, cautions } = judgeRights(rights, false);
   return [...reasons, ...cautions].map(({ code, right }) => `${code} ${right?.id} ${right?.kind}`);
 }
 
-/** The override covers what was reviewed, so a new reason or caution turns it off. */
+/** The override covers what was reviewed, so a new reason or caution, or more to pay, turns it off. */
 function withRights(property: Property, rights: Right[]): Property {
   const reviewed = new Set(findingsOf(property.rights));
   const safetyOverride =
-    property.safetyOverride && findingsOf(rights).every((finding) => reviewed.has(finding));
+    property.safetyOverride &&
+    assumedTotalOf(rights) <= assumedTotalOf(property.rights) &&
+    findingsOf(rights).every((finding) => reviewed.has(finding));
   return { ...property, rights, safetyOverride };
 }
 

@@ -63,13 +63,13 @@ export function rateAdvice(
   return [acquisition, gainAdvice(type, inputs, defaultCgtPct)].filter((advice) => advice !== null);
 }
 
-/** The rate at the ceiling, when its bracket is above the bid's or the entered rate's. */
+/** The rate at the ceiling, when it lies past the lowest bracket and above the entered rate. */
 export function higherBracketPct(
   type: PropertyType,
   inputs: RoiInputs,
   ceiling: number,
 ): number | null {
   const atCeiling = typicalAcqTaxPct(type, ceiling);
-  const allowedFor = Math.min(typicalAcqTaxPct(type, inputs.winningBid), inputs.acqTaxPct);
-  return atCeiling > Math.max(allowedFor, typicalAcqTaxPct(type, 0)) ? atCeiling : null;
+
+  return atCeiling > Math.max(inputs.acqTaxPct, typicalAcqTaxPct(type, 0)) ? atCeiling : null;
 }

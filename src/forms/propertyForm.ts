@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import { DEFAULT_DEPOSIT_RATE_PCT } from '../domain/defaults';
 import { MAX_LENGTH, RANGES } from '../domain/limits';
 import type { PropertyFacts, PropertyType, Settings, WallClock } from '../domain/model';
-import { discountOf, priceAtRound, type RoundPrice } from '../domain/priceSteps';
+import { priceAtRound, type RoundPrice } from '../domain/priceSteps';
 import type { Translate } from '../i18n';
 import { amountDraft } from '../utils/numberText';
 import { countRule, decimalRule, priceRule, requiredTextRule, textRule } from './fields';
@@ -118,11 +118,11 @@ function readPrices(t: Translate, draft: PropertyDraft): FormReading<Prices> {
 export function previewPrice(
   t: Translate,
   draft: PropertyDraft,
-): (RoundPrice & { discount: number }) | null {
+): (RoundPrice & { appraisedValue: number }) | null {
   const prices = readPrices(t, draft).value;
   if (!prices) return null;
   const price = priceAtRound(prices, prices.failedRounds);
-  return { ...price, discount: discountOf(price.minBid, prices.appraisedValue) };
+  return { ...price, appraisedValue: prices.appraisedValue };
 }
 
 export function readProperty(t: Translate, draft: PropertyDraft): FormReading<PropertyFacts> {

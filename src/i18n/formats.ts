@@ -1,6 +1,7 @@
 import moment from 'moment';
 import 'moment/locale/ko';
 import type { Day, Instant, WallClock } from '../domain/model';
+import { discountOf } from '../domain/priceSteps';
 import {
   englishWords,
   koreanWords,
@@ -26,6 +27,8 @@ export type Formats = {
   money(amount: number | null | undefined): string;
   inWords(amount: number): string;
   percent(fraction: number): string;
+  /** "36% off". */
+  discount(minBid: number, appraisedValue: number): string;
   roi(fraction: number | null | undefined): string;
   annualized(fraction: number | null | undefined): string;
   date(date: Day | WallClock, style: DateStyle): string;
@@ -50,6 +53,8 @@ export function createFormats(t: Translate, language: Language, currencyLabel: s
     money: (amount) => (amount == null ? DASH : moneyText(amount, currencyLabel)),
     inWords: language === 'ko' ? koreanWords : englishWords,
     percent: percentText,
+    discount: (minBid, appraisedValue) =>
+      t('price.off', { percent: percentText(discountOf(minBid, appraisedValue)) }),
     roi: upTo(MOST_ROI),
     annualized: upTo(MOST_ANNUALIZED),
     date: (date, style) => styled(moment.utc(date), style),

@@ -1,6 +1,6 @@
 import { checklistProgress } from '../domain/checklist';
 import type { Property } from '../domain/model';
-import { discountOf, estimatedDeposit, priceAtRound } from '../domain/priceSteps';
+import { estimatedDeposit, priceAtRound } from '../domain/priceSteps';
 import { countUnpriced, judgeRights, rightsByDate } from '../domain/rights';
 import { computeRoi } from '../domain/roi';
 import { roiMarks, scenarioFloors } from '../domain/scenario';
@@ -10,9 +10,9 @@ import { findingSentence, verdictWords } from './rightsWording';
 /** A sentence, a label with its value, or nothing. */
 type Line = string | [label: string, value: string] | false;
 
-function figureLines({ t, money, percent, date }: Words, property: Property): Line[] {
+function figureLines({ t, money, discount, date }: Words, property: Property): Line[] {
   const { minBid, source } = priceAtRound(property, property.failedRounds);
-  const off = t('price.off', { percent: percent(discountOf(minBid, property.appraisedValue)) });
+  const off = discount(minBid, property.appraisedValue);
   return [
     [t('price.appraisal'), money(property.appraisedValue)],
     [t('price.minBid'), `${money(minBid)} (${off}, ${t(`price.source.${source}`)})`],

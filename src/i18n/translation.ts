@@ -1,6 +1,8 @@
-/** The keys of the English text, less the singular forms that Korean has no use for. */
+// Hermes has no Intl.PluralRules, so i18next would ask Korean for a singular. A bare key answers both.
+type WithoutPlural<Key> = Key extends `${infer Bare}_${'one' | 'other'}` ? Bare : Key;
+
 export type Korean<English> = {
-  [Key in keyof English as Exclude<Key, `${string}_one`>]: English[Key] extends string
+  [Key in keyof English as WithoutPlural<Key>]: English[Key] extends string
     ? string
     : Korean<English[Key]>;
 };

@@ -59,6 +59,6 @@ export default function WelcomeScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.navy },
-  roomy: { paddingTop: spacing.xxl },
-  pitch: { flexGrow: 1, justifyContent: 'center', gap: spacing.xxl },
+  roomy: { paddingTop: spacing.xl },
+  pitch: { flexGrow: 1, justifyContent: 'center', gap: spacing.xl },
 });

@@ -1,9 +1,8 @@
 import { startingChecklist } from '../domain/checklist';
 import type { Property, PropertyFacts, Round, ScenarioFigures } from '../domain/model';
 import { canAddProperty } from '../domain/pro';
-import { assumedTotalOf } from '../domain/rights';
 import { withFailedRound, withoutLastRound, withoutNotice } from '../domain/rounds';
-import { coveringCosts } from '../domain/scenario';
+import { coveringCosts, needsRecheck, scenarioFloors, withScenario } from '../domain/scenario';
 import type { Notebook } from './notebook';
 
 /** Shows and stores the property as given. A user's change goes through `changeProperty`. */
@@ -75,15 +74,16 @@ export function clearNotice(notebook: Notebook, id: string, round: number): void
 }
 
 export function saveScenario(notebook: Notebook, id: string, figures: ScenarioFigures): void {
-  const scenario = { ...figures, propertyId: id, savedAt: notebook.now().toISOString() };
-  changeProperty(notebook, id, (property) => ({ ...property, scenario }));
+  changeProperty(notebook, id, (property) =>
+    withScenario(property, figures, notebook.now().toISOString()),
+  );
 }
 
-/** Raises the saved scenario's other costs to the assumed rights' total. */
 export function coverAssumedRights(notebook: Notebook, id: string): void {
   const property = notebook.store.getState().properties.get(id);
-  if (!property?.scenario) return;
-  const otherCosts = coveringCosts(assumedTotalOf(property.rights));
-  if (otherCosts > property.scenario.otherCosts)
-    saveScenario(notebook, id, { ...property.scenario, otherCosts });
+  if (!property?.scenario || !needsRecheck(property)) return;
+  saveScenario(notebook, id, {
+    ...property.scenario,
+    otherCosts: coveringCosts(scenarioFloors(property)),
+  });
 }

@@ -53,6 +53,7 @@ const scenario = v.strictObject({
   otherCosts: amount,
   cgtPct: within(RANGES.taxPct),
   targetRoiPct: within(RANGES.targetRoiPct),
+  assumedCovered: amount,
   savedAt: instant,
 });
 

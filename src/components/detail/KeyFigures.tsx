@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useWords } from '../../context/WordsContext';
 import type { Property } from '../../domain/model';
-import { discountOf, estimatedDeposit, priceAtRound } from '../../domain/priceSteps';
+import { estimatedDeposit, priceAtRound } from '../../domain/priceSteps';
 import { layout, spacing } from '../../theme';
 import { DDayTag } from '../property/DDayTag';
 import { TypeTag } from '../property/TypeTag';
@@ -11,7 +11,7 @@ import { Figure } from '../ui/Figure';
 import { GlassTile } from '../ui/GlassTile';
 
 export function KeyFigures({ property, width }: { property: Property; width: number }): ReactNode {
-  const { t, money, percent, date } = useWords();
+  const { t, money, discount, date } = useWords();
   const { minBid, source } = priceAtRound(property, property.failedRounds);
   const tiles = [
     { label: t('price.appraisal'), amount: property.appraisedValue },
@@ -41,7 +41,7 @@ export function KeyFigures({ property, width }: { property: Property; width: num
             {money(minBid)}
           </Figure>
           <AppText variant="bodyBold" color="gold" testID="discount">
-            {t('price.off', { percent: percent(discountOf(minBid, property.appraisedValue)) })}
+            {discount(minBid, property.appraisedValue)}
           </AppText>
         </View>
       </View>

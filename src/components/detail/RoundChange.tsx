@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useWords } from '../../context/WordsContext';
 import type { Property } from '../../domain/model';
-import { currentMinBid, discountOf } from '../../domain/priceSteps';
+import { currentMinBid } from '../../domain/priceSteps';
 import { withFailedRound } from '../../domain/rounds';
 import { layout } from '../../theme';
 import { AppText } from '../ui/AppText';
@@ -13,10 +13,10 @@ import { Icon } from '../ui/Icon';
 type Props = { property: Property; noticeMinBid: number | null };
 
 export function RoundChange({ property, noticeMinBid }: Props): ReactNode {
-  const { t, money, percent } = useWords();
+  const { t, money, discount } = useWords();
   const next = withFailedRound(property, { saleDate: null, noticeMinBid });
   const minBid = currentMinBid(next);
-  const off = t('price.off', { percent: percent(discountOf(minBid, property.appraisedValue)) });
+  const off = discount(minBid, property.appraisedValue);
   return (
     <Highlight style={layout.spread} testID="round-change">
       <View>

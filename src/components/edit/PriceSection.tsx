@@ -22,7 +22,7 @@ import { Figure } from '../ui/Figure';
 import { IconRow } from '../ui/IconRow';
 
 export function PriceSection({ form }: { form: Form<PropertyDraft, PropertyFacts> }): ReactNode {
-  const { t, money, percent } = useWords();
+  const { t, money, discount } = useWords();
   const frame = useFrame();
   const { draft } = form;
   const round = draftRound(t, draft);
@@ -67,7 +67,7 @@ export function PriceSection({ form }: { form: Form<PropertyDraft, PropertyFacts
           </Figure>
           {preview && (
             <AppText variant="label" color="action">
-              {t('price.off', { percent: percent(preview.discount) })}
+              {discount(preview.minBid, preview.appraisedValue)}
             </AppText>
           )}
         </View>

@@ -100,7 +100,7 @@ export function Listing({ filters, onFilter }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingBottom: sizes.fab + spacing.xxl },
+  content: { paddingBottom: sizes.fab + spacing.xl },
   corner: {
     position: 'absolute',
     bottom: spacing.lg,

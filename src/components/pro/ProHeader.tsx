@@ -41,6 +41,6 @@ export function ProHeader({ tried }: { tried?: ProFeature }): ReactNode {
 
 const styles = StyleSheet.create({
   pitch: { alignItems: 'center', gap: spacing.sm, paddingTop: spacing.xs },
-  roomy: { paddingTop: spacing.xxl, paddingBottom: spacing.md },
+  roomy: { paddingTop: spacing.xl, paddingBottom: spacing.md },
   close: { position: 'absolute', top: 0, left: spacing.lg },
 });

@@ -4,7 +4,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { useFrame } from '../../context/FrameContext';
 import { useWords } from '../../context/WordsContext';
 import type { Property } from '../../domain/model';
-import { currentMinBid, discountOf } from '../../domain/priceSteps';
+import { currentMinBid } from '../../domain/priceSteps';
 import { layout, spacing } from '../../theme';
 import { AppText } from '../ui/AppText';
 import { Card, Divider } from '../ui/Card';
@@ -18,7 +18,7 @@ import { TypeTag } from './TypeTag';
 type Props = { property: Property; onDelete?: (property: Property) => void };
 
 export const PropertyCard = memo(function PropertyCard({ property, onDelete }: Props): ReactNode {
-  const { t, money, percent } = useWords();
+  const { t, money, discount } = useWords();
   const navigation = useNavigation();
   const frame = useFrame();
   const minBid = currentMinBid(property);
@@ -61,9 +61,7 @@ export const PropertyCard = memo(function PropertyCard({ property, onDelete }: P
                   {money(minBid)}
                 </Figure>
                 <AppText variant="label" color="action">
-                  {t('price.off', {
-                    percent: percent(discountOf(minBid, property.appraisedValue)),
-                  })}
+                  {discount(minBid, property.appraisedValue)}
                 </AppText>
               </View>
             </View>

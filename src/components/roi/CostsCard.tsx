@@ -13,21 +13,21 @@ import { DraftField } from './DraftField';
 import { LiveFigure } from './LiveFigure';
 
 function AssumedRightsNote(): ReactNode {
-  const { t } = useWords();
+  const { t, money } = useWords();
   const { floors, draft } = useCalculator();
   const uncovered = useDraft(({ figures }) => roiMarks(figures, floors).includes('recheck'));
   if (uncovered) {
     return (
       <Banner
-        text={t('roi.uncovered')}
+        text={t('roi.uncovered', { amount: money(coveringCosts(floors)) })}
         action={{
           label: t('roi.cover'),
-          onPress: () => draft.set({ otherCosts: coveringCosts(floors.assumedTotal) }),
+          onPress: () => draft.set({ otherCosts: coveringCosts(floors) }),
         }}
       />
     );
   }
-  return floors.assumedTotal > 0 && <Banner tone="action" text={t('roi.covered')} />;
+  return floors.otherCosts > 0 && <Banner tone="action" text={t('roi.covered')} />;
 }
 
 export function CostsCard(): ReactNode {

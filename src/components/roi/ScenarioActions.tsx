@@ -4,6 +4,7 @@ import { useCalculator, useDraft } from '../../context/CalculatorContext';
 import { useNotebookState, useRuntime } from '../../context/RuntimeContext';
 import { useWords } from '../../context/WordsContext';
 import type { ScenarioFigures } from '../../domain/model';
+import { needsRecheck } from '../../domain/scenario';
 import { differsFrom } from '../../forms/scenarioDraft';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { saveScenario } from '../../state/propertyActions';
@@ -20,7 +21,7 @@ export function ScenarioActions({ baseline }: { baseline: ScenarioFigures }): Re
   const saveFailed = useNotebookState((state) => state.saveFailed);
   const guard = useLeaveGuard(changed);
   const look =
-    property.scenario && !changed && !saveFailed
+    property.scenario && !changed && !saveFailed && !needsRecheck(property)
       ? ({ variant: 'done', icon: 'checkmark', label: t('roi.saved') } as const)
       : { label: t('roi.save') };
 

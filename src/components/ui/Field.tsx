@@ -1,5 +1,5 @@
 import { use, useEffect, useRef, type ReactNode } from 'react';
-import { View, type TextInput } from 'react-native';
+import { Keyboard, View, type TextInput } from 'react-native';
 import { layout } from '../../theme';
 import { AppText } from './AppText';
 import { FieldNote } from './FieldNote';
@@ -42,6 +42,14 @@ export function Field({
     ref.current?.focus();
     reveal?.(frame.current);
   }, [summons, ref, reveal]);
+
+  // iOS does not bring a multi-line input out from under the keyboard.
+  useEffect(() => {
+    const shown = Keyboard.addListener('keyboardDidShow', () => {
+      if (ref.current?.isFocused() && frame.current) reveal?.(frame.current);
+    });
+    return () => shown.remove();
+  }, [ref, reveal]);
 
   const labelled = input.look !== 'figure';
   return (

@@ -1,4 +1,4 @@
-import { memo, useState, type ReactNode, type RefObject } from 'react';
+import { memo, useMemo, useState, type ReactNode, type RefObject } from 'react';
 import {
   Pressable,
   StyleSheet,
@@ -8,6 +8,7 @@ import {
   type TextInputProps,
   type ViewStyle,
 } from 'react-native';
+import { useWords } from '../../context/WordsContext';
 import {
   colors,
   radius,
@@ -68,6 +69,8 @@ export function InputBox({
   ...input
 }: InputBoxProps): ReactNode {
   const [focused, setFocused] = useState(false);
+  const { t } = useWords();
+  const doneLabel = useMemo(() => t('common.done'), [t]);
   const { fontScale } = useWindowDimensions();
   const variant = look === 'plain' ? 'input' : 'strong';
   // An input as wide as its text keeps the unit beside the number.
@@ -98,8 +101,9 @@ export function InputBox({
         autoCorrect={false}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholderTextColor={colors.secondary}
-        // This also gives iOS number pads their Done key.
         returnKeyType={input.multiline ? undefined : 'done'}
+        // iOS number pads have no Done key of their own.
+        inputAccessoryViewButtonLabel={doneLabel}
         onFocus={() => setFocused(true)}
         onBlur={(event) => {
           setFocused(false);

@@ -13,7 +13,7 @@ export function ScrollBody({ children, style }: Props): ReactNode {
   const reveal = useCallback((view: View) => {
     if (!content.current) return;
     view.measureLayout(content.current, (_x, y) =>
-      scroller.current?.scrollTo({ y: Math.max(0, y - spacing.xxl), animated: false }),
+      scroller.current?.scrollTo({ y: Math.max(0, y - spacing.xl), animated: false }),
     );
   }, []);
   return (

@@ -5,6 +5,7 @@ export const app = {
     cancel: 'Cancel',
     close: 'Close',
     delete: 'Delete',
+    done: 'Done',
     ok: 'OK',
     retry: 'Try again',
     save: 'Save',

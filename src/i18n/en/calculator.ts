@@ -40,7 +40,7 @@ export const calculator = {
     costs: 'Taxes and other costs',
     cgtHint: 'Of the gain at resale',
     covered: 'Other costs include the assumed rights you entered, which the buyer pays.',
-    uncovered: 'Recheck the ROI: its other costs do not cover the assumed rights.',
+    uncovered: 'Recheck the ROI. With the assumed rights, its other costs come to {{amount}}.',
     cover: 'Cover them',
     reset: 'Reset',
     save: 'Save scenario',

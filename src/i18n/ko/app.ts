@@ -8,6 +8,7 @@ export const app: Korean<typeof english> = {
     cancel: '취소',
     close: '닫기',
     delete: '삭제',
+    done: '완료',
     ok: '확인',
     retry: '다시 시도',
     save: '저장',

@@ -9,8 +9,8 @@ export const notebook: Korean<typeof english> = {
     all: '전체',
     favorite: '관심 물건',
     favoritesOnly: '관심 물건만',
-    count_other: '물건 {{count}}건',
-    soon_other: '{{days}}일 내 매각 {{count}}건',
+    count: '물건 {{count}}건',
+    soon: '{{days}}일 내 매각 {{count}}건',
     emptyTitle: '아직 물건이 없습니다',
     emptyBody:
       '지켜보는 사건을 추가하세요. 회차별 최저매각가격을 계산하고 매각기일 전에 알려 드립니다.',
@@ -33,8 +33,8 @@ export const notebook: Korean<typeof english> = {
     dDay: 'D-day',
     dMinus: 'D-{{days}}',
     isToday: '{{weekday}}, 오늘',
-    inDays_other: '{{weekday}}, {{count}}일 후',
-    daysAgo_other: '{{weekday}}, {{count}}일 전',
+    inDays: '{{weekday}}, {{count}}일 후',
+    daysAgo: '{{weekday}}, {{count}}일 전',
   },
   price: {
     minBid: '최저매각가격',
@@ -118,7 +118,7 @@ export const notebook: Korean<typeof english> = {
     record: '기록하기',
     newDate: '새 매각기일',
     quickDates: '자주 쓰는 간격',
-    weeks_other: '+{{count}}주',
+    weeks: '+{{count}}주',
     notSet: '미정',
   },
   compare: {
