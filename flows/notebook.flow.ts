@@ -113,6 +113,8 @@ test('an amount groups as it is typed, keeps its caret and is never changed sile
   await phone.type('Appraised value', '0');
   for (const key of ['Home', '5', '0']) await field.press(key);
   await expect(field).toHaveValue('50');
+  for (const pasted of ['0', '10']) await field.fill(pasted);
+  await expect(field).toHaveValue('10');
 
   await phone.type('Appraised value', '3,5억');
   await expect(field).toHaveValue('3,5억');

@@ -44,7 +44,8 @@ export function maskAmount(
 ): { text: string; caret: number } {
   const key = inserted(before, entered);
   // A digit replaces a lone zero. Typed in front of it, the amount would be ten times too large.
-  if (before === '0' && DIGIT.test(key)) return { text: key, caret: 1 };
+  if (before === '0' && DIGIT.test(key) && entered[caret - 1] === key)
+    return { text: key, caret: 1 };
   if (!/^[\d,]{1,30}$/.test(entered)) return { text: entered, caret };
   const ownCommas = key === ',' || (entered.includes(',') && apply(AMOUNT_MASK, before) !== before);
   if (ownCommas) return { text: entered, caret };
