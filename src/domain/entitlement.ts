@@ -1,7 +1,7 @@
 import { FREE_ENTITLEMENT } from './defaults';
 import type { Entitlement, Instant } from './model';
 
-export const UNLISTED_GRACE_MS = 72 * 60 * 60 * 1000;
+const UNLISTED_GRACE_MS = 72 * 60 * 60 * 1000;
 
 /**
  * Why a store shows no Pro. `unlisted` may be a refund, a cold cache or another account, as on

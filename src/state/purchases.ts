@@ -3,7 +3,7 @@ import { entitlementAfter, type StoreAnswer } from '../domain/entitlement';
 import { BillingFailure, type Billing } from '../services/billing';
 import type { Notebook } from './notebook';
 
-export const STORE_TIMEOUT_MS = 20_000;
+const STORE_TIMEOUT_MS = 20_000;
 
 export type PurchaseNotice =
   'unavailable' | 'timedOut' | 'refused' | 'pending' | 'nothingToRestore' | 'restored';

@@ -4,28 +4,21 @@ import { useCalculator, useDraft } from '../../context/CalculatorContext';
 import { useFrame } from '../../context/FrameContext';
 import { useWords } from '../../context/WordsContext';
 import { countUnpriced } from '../../domain/rights';
-import { coveringCosts, roiMarks } from '../../domain/scenario';
+import { roiMarks } from '../../domain/scenario';
 import { layout, spacing } from '../../theme';
 import { Banner } from '../ui/Banner';
 import { Card } from '../ui/Card';
 import { IconRow } from '../ui/IconRow';
 import { DraftField } from './DraftField';
 import { LiveFigure } from './LiveFigure';
+import { RecheckBanner } from './RecheckBanner';
 
 function AssumedRightsNote(): ReactNode {
-  const { t, money } = useWords();
+  const { t } = useWords();
   const { floors, draft } = useCalculator();
   const uncovered = useDraft(({ figures }) => roiMarks(figures, floors).includes('recheck'));
   if (uncovered) {
-    return (
-      <Banner
-        text={t('roi.uncovered', { amount: money(coveringCosts(floors)) })}
-        action={{
-          label: t('roi.cover'),
-          onPress: () => draft.set({ otherCosts: coveringCosts(floors) }),
-        }}
-      />
-    );
+    return <RecheckBanner floors={floors} onCover={(otherCosts) => draft.set({ otherCosts })} />;
   }
   return floors.otherCosts > 0 && <Banner tone="action" text={t('roi.covered')} />;
 }
